@@ -1,0 +1,18 @@
+// Where a chat's files are served. Documents hold a path, never a host: each client puts its own
+// server's address in front, so a sign-in token is never sent anywhere else.
+import type { ChatKey } from './paths';
+
+const MEGABYTE = 1024 * 1024;
+
+/** The largest file that is copied from a customer. */
+export const MAX_MEDIA_BYTES = 16 * MEGABYTE;
+
+/** The largest photo that staff or a web visitor can upload, which is WhatsApp's limit. */
+export const MAX_PHOTO_BYTES = 5 * MEGABYTE;
+
+export const PHOTO_LONG_EDGE_PX = 2048;
+
+/** GET reads the file and PUT uploads it. A file has the id of the message that carries it. */
+export function mediaPath(chat: ChatKey, messageId: string): string {
+  return `/media/${chat.tenantId}/${chat.conversationId}/${messageId}`;
+}

@@ -1,0 +1,45 @@
+// The real services, on the phone's own libraries.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+import * as SecureStore from 'expo-secure-store';
+import * as SplashScreen from 'expo-splash-screen';
+import { Linking } from 'react-native';
+
+import { languageSchema } from '../../domain/language';
+import { connectBackend } from '../api/backend';
+import { securePersistence } from '../api/securePersistence';
+import type { Settings } from '../config/settings';
+import type { Services } from '../services';
+import { createAttachmentServices } from './attachments';
+import { watchNetwork } from './network';
+import { Pager } from './Pager';
+import { createPhotoServices } from './photos';
+
+export function createPhoneServices(settings: Settings): Services {
+  void SplashScreen.preventAutoHideAsync();
+  const server = {
+    backend: connectBackend(settings, securePersistence(SecureStore)),
+    webUrl: settings.webUrl,
+  };
+  return {
+    ...server,
+    storage: AsyncStorage,
+    network: watchNetwork(),
+    haptics: {
+      tick: () => void impactAsync(ImpactFeedbackStyle.Light),
+      pulse: () => void impactAsync(ImpactFeedbackStyle.Soft),
+    },
+    photos: createPhotoServices(server),
+    attachments: createAttachmentServices(server),
+    Pager,
+    phoneLanguage: languageSchema.catch('en').parse(getLocales()[0].languageCode),
+    keepAwake() {
+      void activateKeepAwakeAsync();
+      return () => void deactivateKeepAwake();
+    },
+    openSystemSettings: () => void Linking.openSettings(),
+    hideSplash: SplashScreen.hide,
+  };
+}

@@ -1,0 +1,36 @@
+// Keeps in touch with the server, and says whether that is working.
+import { useEffect, useState } from 'react';
+
+import { SECOND_MS } from '../../domain/durations';
+import { reconnect } from '../api/backend';
+import { reportProblem } from '../reportProblem';
+import { useServices } from '../services';
+import { useOnline } from './useOnline';
+
+/** Connecting takes a moment at every launch, which is no reason to say "offline". */
+const PATIENCE_MS = 6 * SECOND_MS;
+
+/** `isLive` is the state of a listener that is always open. */
+export function useServerContact(isLive: boolean): boolean {
+  const { backend, network } = useServices();
+  const isOnline = useOnline();
+  const [hasWaitedTooLong, setWaitedTooLong] = useState(false);
+
+  useEffect(() => {
+    return network.onChange(() => {
+      if (!network.isOnline()) return;
+      reconnect(backend).catch((error) => reportProblem('reconnecting', error));
+    });
+  }, [backend, network]);
+
+  useEffect(() => {
+    if (isLive) return;
+    const timer = setTimeout(() => setWaitedTooLong(true), PATIENCE_MS);
+    return () => {
+      clearTimeout(timer);
+      setWaitedTooLong(false);
+    };
+  }, [isLive]);
+
+  return isOnline && !hasWaitedTooLong;
+}

@@ -1,0 +1,4 @@
+/** How many messages signing out would lose. */
+export function useUnsentCount(): number {
+  return 0;
+}

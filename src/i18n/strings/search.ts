@@ -1,0 +1,3 @@
+import type { Strings } from '../catalogue';
+
+export const search = {} as const satisfies Strings;

@@ -1,0 +1,3 @@
+import type { Strings } from '../catalogue';
+
+export const status = {} as const satisfies Strings;

@@ -1,0 +1,53 @@
+// The app's one i18next instance. Hermes has no Intl.PluralRules, which Arabic plurals need.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { resourceIn, type EnglishResource } from './catalogue';
+import { common } from './strings/common';
+import { composer } from './strings/composer';
+import { conversation } from './strings/conversation';
+import { inbox } from './strings/inbox';
+import { outcome } from './strings/outcome';
+import { photo } from './strings/photo';
+import { search } from './strings/search';
+import { settings } from './strings/settings';
+import { signIn } from './strings/signIn';
+import { status } from './strings/status';
+import { time } from './strings/time';
+import { today } from './strings/today';
+
+const strings = {
+  common,
+  composer,
+  conversation,
+  inbox,
+  outcome,
+  photo,
+  search,
+  settings,
+  signIn,
+  status,
+  time,
+  today,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: EnglishResource<typeof strings> };
+  }
+}
+
+export const translator = createInstance();
+
+void translator.use(initReactI18next).init({
+  lng: 'en',
+  initAsync: false,
+  resources: {
+    en: { translation: resourceIn('en', strings) },
+    ar: { translation: resourceIn('ar', strings) },
+  },
+  // Native text is not HTML, so escaping would show as &amp;.
+  interpolation: { escapeValue: false },
+});

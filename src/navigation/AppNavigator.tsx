@@ -1,0 +1,61 @@
+// The stack of screens, and the work that goes on behind whichever one is open.
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { OverlayHost } from '../components/Overlay';
+import { useOutboxWorker } from '../hooks/useOutboxWorker';
+import { useDirection } from '../i18n/useLanguage';
+import { BreatherScreen } from '../screens/BreatherScreen';
+import { ConversationScreen } from '../screens/ConversationScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { OutcomeScreen } from '../screens/OutcomeScreen';
+import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
+import { RecordOutcomeScreen } from '../screens/RecordOutcomeScreen';
+import { SearchScreen } from '../screens/SearchScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { usePalette } from '../theme/usePalette';
+import type { Routes } from './routes';
+
+const Stack = createStackNavigator<Routes>();
+
+export function AppNavigator(): ReactElement {
+  const palette = usePalette();
+  const direction = useDirection();
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+  return (
+    <NavigationContainer direction={direction} theme={theme}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: styles.card }}
+        screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
+      >
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen
+          name="Conversation"
+          component={ConversationScreen}
+          getId={({ params }) => params.conversationId}
+        />
+        <Stack.Screen name="Outcome" component={OutcomeScreen} />
+        <Stack.Screen name="RecordOutcome" component={RecordOutcomeScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen name="Breather" component={BreatherScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+      <BackgroundWork />
+    </NavigationContainer>
+  );
+}
+
+/** A component of its own, so that its changes of state draw no screen again. */
+function BackgroundWork(): null {
+  useOutboxWorker();
+  return null;
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

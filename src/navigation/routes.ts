@@ -1,0 +1,21 @@
+// The screens behind sign-in, and what each is opened with.
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { OutcomeDetails } from '../../domain/outcome';
+
+export type Routes = {
+  Home: undefined;
+  Search: undefined;
+  Conversation: { conversationId: string };
+  Outcome: { conversationId: string; outcomeId: string };
+  RecordOutcome: { conversationId: string; type: OutcomeDetails['type'] };
+  /** `path` is a media path. */
+  PhotoViewer: { path: string };
+  Settings: undefined;
+  Breather: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+/** For `useNavigation<Navigation>()`. */
+export type Navigation = ScreenProps<keyof Routes>['navigation'];

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../components/Screen';
+import { TopBar } from '../components/TopBar';
+import type { ScreenProps } from '../navigation/routes';
+
+export function HomeScreen({ route }: ScreenProps<'Home'>): ReactElement {
+  return (
+    <Screen>
+      <TopBar title={route.name} />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export type AttachmentServices = Record<string, never>;

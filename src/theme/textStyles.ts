@@ -1,0 +1,62 @@
+// Readex Pro covers both Latin and Arabic. Each weight is a font file of its own.
+import { ReadexPro_400Regular } from '@expo-google-fonts/readex-pro/400Regular';
+import { ReadexPro_500Medium } from '@expo-google-fonts/readex-pro/500Medium';
+import { ReadexPro_600SemiBold } from '@expo-google-fonts/readex-pro/600SemiBold';
+import { ReadexPro_700Bold } from '@expo-google-fonts/readex-pro/700Bold';
+import type { TextStyle } from 'react-native';
+
+import { directionOf, type Language } from '../../domain/language';
+
+export const fontFiles = {
+  ReadexPro_400Regular,
+  ReadexPro_500Medium,
+  ReadexPro_600SemiBold,
+  ReadexPro_700Bold,
+};
+
+const families = {
+  regular: 'ReadexPro_400Regular',
+  medium: 'ReadexPro_500Medium',
+  semibold: 'ReadexPro_600SemiBold',
+  bold: 'ReadexPro_700Bold',
+} satisfies Record<string, keyof typeof fontFiles>;
+
+export type TextWeight = keyof typeof families;
+
+/** Arabic letters reach higher and lower, so their lines are taller. */
+const variants = {
+  brand: { size: 48, weight: 'bold', line: { en: 56, ar: 76 } },
+  figure: { size: 36, weight: 'bold', line: { en: 44, ar: 48 } },
+  title: { size: 28, weight: 'bold', line: { en: 36, ar: 44 } },
+  sheetTitle: { size: 24, weight: 'bold', line: { en: 30, ar: 38 } },
+  body: { size: 16, weight: 'regular', line: { en: 24, ar: 26 } },
+  rowTitle: { size: 16, weight: 'medium', line: { en: 22, ar: 26 } },
+  label: { size: 14, weight: 'regular', line: { en: 20, ar: 22 } },
+  preview: { size: 13, weight: 'regular', line: { en: 18, ar: 21 } },
+  caption: { size: 11, weight: 'regular', line: { en: 16, ar: 18 } },
+} as const;
+
+export type TextVariant = keyof typeof variants;
+
+export function textStyle(
+  variant: TextVariant,
+  language: Language,
+  weight: TextWeight = variants[variant].weight,
+): Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight'> {
+  const { size, line } = variants[variant];
+  return { fontFamily: families[weight], fontSize: size, lineHeight: line[language] };
+}
+
+/**
+ * For typing in `language`. In a mirrored layout iOS swaps an input's left and right and Android
+ * does not, so the input's own layout is pinned and the side is named outright.
+ */
+export function inputStyle(language: Language): TextStyle {
+  return {
+    fontFamily: families.regular,
+    fontSize: variants.body.size,
+    direction: 'ltr',
+    textAlign: language === 'ar' ? 'right' : 'left',
+    writingDirection: directionOf(language),
+  };
+}

@@ -6,6 +6,7 @@ import { getFunctions, httpsCallable, type Functions } from 'firebase/functions'
 
 import { SECOND_MS } from '../../domain/durations';
 import type { Settings } from '../config/settings';
+import { reportProblem } from '../reportProblem';
 
 export interface Backend {
   auth: Auth;
@@ -35,10 +36,11 @@ export async function callServer<Request, Result>(
   return (await call(request)).data;
 }
 
-/** Firestore waits up to a minute between tries. This makes it try now. */
-export async function reconnect({ firestore }: Backend): Promise<void> {
-  await disableNetwork(firestore);
-  await enableNetwork(firestore);
+/** Firestore can take a minute to notice that its link has died or returned. This starts it anew. */
+export function reconnect({ firestore }: Backend): void {
+  Promise.all([disableNetwork(firestore), enableNetwork(firestore)]).catch((error) =>
+    reportProblem('reconnecting', error),
+  );
 }
 
 /** The header that opens a media path to the signed-in user. */

@@ -1,4 +1,5 @@
 // Signing in by emailed code, and learning that the sign-in has ended.
+import { FirebaseError } from 'firebase/app';
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 
 import type { Language } from '../../domain/language';
@@ -33,9 +34,27 @@ export function discardTokens({ auth }: Backend): Promise<void> {
   return signOut(auth);
 }
 
-/** Firebase drops a user whose token it cannot refresh for a reason other than the network. */
+/** Firebase drops a user whom it finds disabled or revoked, and keeps one whom it cannot check. */
 export function watchSignInEnd({ auth }: Backend, userId: string, onEnd: () => void): () => void {
   return onAuthStateChanged(auth, (user) => {
     if (user?.uid !== userId) onEnd();
   });
+}
+
+/** Failures that say nothing about the account. */
+const PASSING_FAILURES = [
+  'auth/network-request-failed',
+  'auth/timeout',
+  'auth/too-many-requests',
+  'auth/internal-error',
+];
+
+/** Refreshes a token that has run out, and drops the user if the server will not renew it. */
+export async function renewToken(backend: Backend): Promise<void> {
+  try {
+    await backend.auth.currentUser?.getIdToken();
+  } catch (error) {
+    const isRefused = error instanceof FirebaseError && !PASSING_FAILURES.includes(error.code);
+    if (isRefused) await discardTokens(backend);
+  }
 }

@@ -1,12 +1,13 @@
 // A bottom sheet. It rises above the keyboard, scrolls when tall, and closes on Android's back.
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '../hooks/useBackButton';
 import { MOTION_MS, radius, space } from '../theme/metrics';
 import { fills } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
@@ -42,16 +43,7 @@ function Panel({ title, onClose, children, footer }: PanelProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-
-  useEffect(() => {
-    if (!isFocused) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused, onClose]);
+  useBackButton(onClose, useIsFocused());
 
   return (
     <Animated.View

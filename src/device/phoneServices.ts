@@ -16,6 +16,7 @@ import { createAttachmentServices } from './attachments';
 import { watchNetwork } from './network';
 import { Pager } from './Pager';
 import { createPhotoServices } from './photos';
+import { createPushGateway } from './pushGateway';
 
 export function createPhoneServices(settings: Settings): Services {
   void SplashScreen.preventAutoHideAsync();
@@ -31,6 +32,7 @@ export function createPhoneServices(settings: Settings): Services {
       tick: () => void impactAsync(ImpactFeedbackStyle.Light),
       pulse: () => void impactAsync(ImpactFeedbackStyle.Soft),
     },
+    push: createPushGateway(),
     photos: createPhotoServices(server),
     attachments: createAttachmentServices(server),
     Pager,

@@ -1,12 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-/** Runs each time the app comes back to the foreground. Timers stood still while it was away. */
+/** Runs each time the app comes back from the background, where timers and listeners stood still. */
 export function useOnReturn(callback: () => void): void {
   const onReturn = useEffectEvent(callback);
   useEffect(() => {
+    let hasLeft = AppState.currentState === 'background';
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') onReturn();
+      // iOS is merely `inactive` behind a system prompt, and keeps running.
+      if (state === 'inactive') return;
+      if (state === 'active' && hasLeft) onReturn();
+      hasLeft = state === 'background';
     });
     return () => subscription.remove();
   }, []);

@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 
 import { SECOND_MS } from '../../domain/durations';
 import { reconnect } from '../api/backend';
-import { reportProblem } from '../reportProblem';
 import { useServices } from '../services';
 import { useOnline } from './useOnline';
+import { useOnReturn } from './useOnReturn';
 
 /** Connecting takes a moment at every launch, which is no reason to say "offline". */
 const PATIENCE_MS = 6 * SECOND_MS;
@@ -16,12 +16,8 @@ export function useServerContact(isLive: boolean): boolean {
   const isOnline = useOnline();
   const [hasWaitedTooLong, setWaitedTooLong] = useState(false);
 
-  useEffect(() => {
-    return network.onChange(() => {
-      if (!network.isOnline()) return;
-      reconnect(backend).catch((error) => reportProblem('reconnecting', error));
-    });
-  }, [backend, network]);
+  useEffect(() => network.onChange(() => reconnect(backend)), [backend, network]);
+  useOnReturn(() => reconnect(backend));
 
   useEffect(() => {
     if (isLive) return;

@@ -22,3 +22,6 @@ export function chooseLanguage(storage: KeyValueStorage, language: Language): vo
     .setItem(LANGUAGE_KEY, language)
     .catch((error) => reportProblem('saving the language', error));
 }
+
+/** Each language under its own name, so that anyone can find theirs. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ar: 'العربية' };

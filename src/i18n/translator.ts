@@ -11,6 +11,7 @@ import { conversation } from './strings/conversation';
 import { inbox } from './strings/inbox';
 import { outcome } from './strings/outcome';
 import { photo } from './strings/photo';
+import { push } from './strings/push';
 import { search } from './strings/search';
 import { settings } from './strings/settings';
 import { signIn } from './strings/signIn';
@@ -25,6 +26,7 @@ const strings = {
   inbox,
   outcome,
   photo,
+  push,
   search,
   settings,
   signIn,

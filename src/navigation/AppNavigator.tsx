@@ -1,11 +1,20 @@
 // The stack of screens, and the work that goes on behind whichever one is open.
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { OverlayHost } from '../components/Overlay';
+import { useAwayExpiry } from '../hooks/useAwayExpiry';
+import { useIncomingPushes } from '../hooks/useIncomingPushes';
+import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useOutboxWorker } from '../hooks/useOutboxWorker';
+import { usePushRegistration } from '../hooks/usePushRegistration';
 import { useDirection } from '../i18n/useLanguage';
 import { BreatherScreen } from '../screens/BreatherScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
@@ -23,9 +32,16 @@ const Stack = createStackNavigator<Routes>();
 export function AppNavigator(): ReactElement {
   const palette = usePalette();
   const direction = useDirection();
+  const navigator = useNavigationContainerRef<Routes>();
+  const [isReady, setReady] = useState(false);
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
   return (
-    <NavigationContainer direction={direction} theme={theme}>
+    <NavigationContainer
+      ref={navigator}
+      direction={direction}
+      theme={theme}
+      onReady={() => setReady(true)}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false, cardStyle: styles.card }}
         screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
@@ -45,14 +61,18 @@ export function AppNavigator(): ReactElement {
           <Stack.Screen name="Breather" component={BreatherScreen} />
         </Stack.Group>
       </Stack.Navigator>
-      <BackgroundWork />
+      {isReady && <BackgroundWork navigator={navigator} />}
     </NavigationContainer>
   );
 }
 
 /** A component of its own, so that its changes of state draw no screen again. */
-function BackgroundWork(): null {
+function BackgroundWork({ navigator }: { navigator: NavigationContainerRef<Routes> }): null {
   useOutboxWorker();
+  usePushRegistration();
+  useIncomingPushes(navigator);
+  useAwayExpiry();
+  useLanguageSync();
   return null;
 }
 

@@ -7,6 +7,7 @@ import { useProvided } from '../hooks/useProvided';
 import type { Direction } from '../i18n/useLanguage';
 import type { AttachmentServices } from './attachments';
 import type { PhotoServices } from './photos';
+import type { PushGateway } from './push';
 import type { KeyValueStorage } from './storage';
 
 export interface Server {
@@ -41,6 +42,7 @@ export interface Services extends Server {
   storage: KeyValueStorage;
   network: Network;
   haptics: Haptics;
+  push: PushGateway;
   photos: PhotoServices;
   attachments: AttachmentServices;
   Pager: ComponentType<PagerProps>;

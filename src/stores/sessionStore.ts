@@ -31,7 +31,7 @@ export interface SessionState {
 const SIGNED_IN_KEY = 'signedInUser';
 const userKeySchema = z.object({ tenantId: idSchema, userId: idSchema });
 
-export function createSessionStore({ backend, storage }: Services): StoreApi<SessionState> {
+export function createSessionStore({ backend, storage, push }: Services): StoreApi<SessionState> {
   async function open(user: UserKey): Promise<Session> {
     return { ...user, backend, cache: await openDeviceCache(storage, user) };
   }
@@ -65,6 +65,7 @@ export function createSessionStore({ backend, storage }: Services): StoreApi<Ses
         session.cache.close(reason === 'expired' ? 'copies' : 'everything'),
         storage.removeItem(SIGNED_IN_KEY),
         discardTokens(backend),
+        push.unregister(),
       ]).catch((error) => reportProblem('ending the session', error));
     },
   }));

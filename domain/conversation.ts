@@ -83,6 +83,8 @@ export const conversationSchema = z.object({
   reachedOutBy: orNull(idSchema),
   /** The sweep has found this wait past the reply target, and has reminded the holder. */
   overdue: z.boolean().default(false),
+  /** It produced a lead that reactivation has not looked at yet. */
+  awaitsReactivation: z.boolean().default(false),
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 

@@ -54,17 +54,19 @@ export function shiftsOn({ hours }: Schedule, date: string): Shift[] {
   return [...shifts].sort((a, b) => a.opens.localeCompare(b.opens));
 }
 
+export function openPeriodsOn(schedule: Schedule, date: string): OpenPeriod[] {
+  return shiftsOn(schedule, date).map(({ opens, closes }) => ({
+    opensAt: instantAt(date, opens, schedule.timeZone),
+    closesAt: instantAt(closes > opens ? date : addDays(date, 1), closes, schedule.timeZone),
+  }));
+}
+
 /** Each stretch of opening that ends after `from`, in order. The first may already be running. */
 export function* openPeriods(schedule: Schedule, from: Date): Generator<OpenPeriod, undefined> {
   const today = localDate(from, schedule.timeZone);
   // Starts a day back, as yesterday's late shift may still be running.
   for (let day = -1; day <= LOOK_AHEAD_DAYS; day += 1) {
-    const date = addDays(today, day);
-    for (const { opens, closes } of shiftsOn(schedule, date)) {
-      const closingDate = closes > opens ? date : addDays(date, 1);
-      const closesAt = instantAt(closingDate, closes, schedule.timeZone);
-      if (closesAt > from) yield { opensAt: instantAt(date, opens, schedule.timeZone), closesAt };
-    }
+    yield* openPeriodsOn(schedule, addDays(today, day)).filter(({ closesAt }) => closesAt > from);
   }
 }
 

@@ -25,6 +25,15 @@ export function detectLanguage(text: string): Language | null {
   return arabicWords * LATIN_WORDS_PER_ARABIC_WORD >= latinWords ? 'ar' : 'en';
 }
 
+const WORDS_TO_SWITCH_TO_ENGLISH = 4;
+
+/** A chat's language once the customer has written `text`. "Land Cruiser 2021" switches nothing. */
+export function languageAfter(current: Language, text: string): Language {
+  const detected = detectLanguage(text) ?? current;
+  const isShort = (text.match(LATIN_WORD)?.length ?? 0) < WORDS_TO_SWITCH_TO_ENGLISH;
+  return detected === 'en' && isShort ? current : detected;
+}
+
 export function directionOf(language: Language): 'ltr' | 'rtl' {
   return language === 'ar' ? 'rtl' : 'ltr';
 }

@@ -1,6 +1,7 @@
 // WhatsApp message templates: the only thing that may be sent outside the 24-hour window.
 import { z } from 'zod';
 
+import type { Conversation } from './conversation';
 import { idSchema } from './fields';
 import { languageSchema } from './language';
 
@@ -38,4 +39,20 @@ export function blanksOf(body: string): string[] {
 /** A blank without a value stays as it is, so that a preview shows what is missing. */
 export function fillTemplate(body: string, values: Record<string, string>): string {
   return body.replace(BLANK, (blank, name: string) => values[name] || blank);
+}
+
+export function canSendTemplate(
+  template: Template,
+  { channel, locationId }: Pick<Conversation, 'channel' | 'locationId'>,
+): boolean {
+  return (
+    channel === 'whatsapp' &&
+    template.status === 'approved' &&
+    template.locationIds.includes(locationId)
+  );
+}
+
+/** Reactivation fills a template by itself: the first blank is the name, the second the model. */
+export function suitsReactivation(template: Template): boolean {
+  return template.status === 'approved' && blanksOf(template.body).length <= 2;
 }

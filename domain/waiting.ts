@@ -4,6 +4,7 @@ import { NO_CHANGE, type Change, type Conversation } from './conversation';
 import { earlier, later, MINUTE_MS } from './durations';
 import { addOpenTime } from './hours';
 import { previewOf } from './inbox';
+import { languageAfter } from './language';
 import type { Message } from './message';
 import {
   eventBy,
@@ -38,7 +39,7 @@ export function afterCustomerMessage(
     event: reopened.event,
     fields: {
       ...reopened.fields,
-      language: message.language,
+      language: languageAfter(conversation.language, message.body ?? ''),
       preview: previewOf(message),
       arrivals: conversation.arrivals + 1,
       lastMessageAt: later(conversation.lastMessageAt, message.sentAt),

@@ -1,0 +1,33 @@
+// The two checks that every call passes: who is calling, and whether their input is well formed.
+import { HttpsError } from 'firebase-functions/https';
+import { z } from 'zod';
+
+import { shorten } from '../../domain/text';
+import { claimsSchema, type User } from '../../domain/user';
+import { readActiveUser } from './company';
+import type { Server } from './server';
+
+const MAX_ERROR_CHARACTERS = 500;
+
+/** A token outlives its account and role by up to an hour, so the stored user decides. */
+export async function requireCaller(
+  server: Server,
+  token: { uid: string } | undefined,
+): Promise<User> {
+  if (!token) throw new HttpsError('unauthenticated', 'Sign in first.');
+  const claims = claimsSchema.safeParse(token).data;
+  const user =
+    claims && (await readActiveUser(server, { tenantId: claims.tenantId, userId: token.uid }));
+  if (!user) throw new HttpsError('permission-denied', 'This account is not active.');
+  return user;
+}
+
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return parsed.data;
+  const problem = shorten(z.prettifyError(parsed.error), MAX_ERROR_CHARACTERS);
+  throw new HttpsError('invalid-argument', problem);
+}

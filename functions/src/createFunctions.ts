@@ -1,0 +1,86 @@
+// Every Cloud Function, each a thin shell over a named handler.
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import type { z } from 'zod';
+
+import { actionSchema, suggestReplySchema } from '../../domain/actions';
+import { parseDocument } from '../../domain/fields';
+import { messageSchema, type Message } from '../../domain/message';
+import { outcomeSchema } from '../../domain/outcome';
+import type { ChatKey } from '../../domain/paths';
+import { searchSchema } from '../../domain/search';
+import { requestCodeSchema, verifyCodeSchema } from '../../domain/signIn';
+import type { User } from '../../domain/user';
+import { parseInput, requireCaller } from './access';
+import { administer } from './admin/administer';
+import { suggestReply } from './agent/suggest';
+import { actOnConversation } from './conversations/act';
+import { followMessage, routeMessage } from './messageTriggers';
+import { searchConversations } from './search/searchConversations';
+import type { Server } from './server';
+import { requestCode, verifyCode } from './signIn/codes';
+import { countOutcome } from './stats/dailyStats';
+import { sweep } from './sweep';
+import { callerAddress } from './throttle';
+import { createWebApp } from './webApp';
+import { answerWebhook } from './whatsapp/webhook';
+
+const MESSAGE = 'tenants/{tenantId}/conversations/{conversationId}/messages/{messageId}';
+const OUTCOME = 'tenants/{tenantId}/outcomes/{outcomeId}';
+
+function lazy<Value>(make: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= make());
+}
+
+/** `makeServer` runs at the first request, because secrets cannot be read before one. */
+export function createFunctions(makeServer: () => Server): Record<string, unknown> {
+  const server = lazy(makeServer);
+  const webApp = lazy(() => createWebApp(server()));
+
+  function staffCall<Schema extends z.ZodType>(
+    schema: Schema,
+    handle: (server: Server, caller: User, input: z.output<Schema>) => Promise<unknown>,
+  ): unknown {
+    return onCall(async ({ auth, data }) =>
+      handle(server(), await requireCaller(server(), auth?.token), parseInput(schema, data)),
+    );
+  }
+
+  function onNewMessage(
+    handle: (server: Server, chat: ChatKey, message: Message) => Promise<void>,
+  ): unknown {
+    return onDocumentCreated({ document: MESSAGE, retry: true }, ({ params, data }) => {
+      const chat = { tenantId: params.tenantId, conversationId: params.conversationId };
+      return data && handle(server(), chat, parseDocument(messageSchema, data));
+    });
+  }
+
+  return {
+    requestCode: onCall(({ data, rawRequest }) =>
+      requestCode(server(), parseInput(requestCodeSchema, data), callerAddress(rawRequest)),
+    ),
+    verifyCode: onCall(({ data }) => verifyCode(server(), parseInput(verifyCodeSchema, data))),
+    actOnConversation: staffCall(actionSchema, actOnConversation),
+    suggestReply: staffCall(suggestReplySchema, suggestReply),
+    searchConversations: staffCall(searchSchema, searchConversations),
+    administer: onCall(async ({ auth, data }) =>
+      administer(server(), await requireCaller(server(), auth?.token), data),
+    ),
+
+    whatsappWebhook: onRequest((request, response) => answerWebhook(server(), request, response)),
+    web: onRequest((request, response) => {
+      webApp()(request, response);
+    }),
+
+    routeMessage: onNewMessage(routeMessage),
+    followMessage: onNewMessage(followMessage),
+    countOutcome: onDocumentCreated(
+      { document: OUTCOME, retry: true },
+      ({ params, data }) =>
+        data && countOutcome(server(), params.tenantId, parseDocument(outcomeSchema, data)),
+    ),
+    sweep: onSchedule('every 1 minutes', () => sweep(server())),
+  };
+}

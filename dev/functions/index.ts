@@ -1,0 +1,23 @@
+// The development entry: the production functions and adapters, with the stand-ins' addresses.
+import { initializeApp } from 'firebase-admin/app';
+import { onRequest } from 'firebase-functions/https';
+
+import { createFunctions } from '../../functions/src/createFunctions';
+import { createServer } from '../../functions/src/settings';
+import { sweep } from '../../functions/src/sweep';
+import { DEV_SETTINGS } from '../settings';
+
+// Otherwise Google's libraries probe the cloud's metadata address.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
+initializeApp();
+const server = createServer(DEV_SETTINGS);
+
+module.exports = {
+  ...createFunctions(() => server),
+  // The emulator never fires a schedule, so here the sweep runs on request.
+  sweep: onRequest(async (_request, response) => {
+    await sweep(server);
+    response.json({ status: 'done' });
+  }),
+};

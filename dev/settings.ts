@@ -1,0 +1,16 @@
+// The operator's settings for development: the real adapters, pointed at the local stand-ins.
+import { BACKEND_PORTS, LOOPBACK } from './addresses';
+
+export const DEV_SETTINGS = {
+  hashKey: 'development-hash-key-that-protects-nothing',
+  smtp: { url: `smtp://${LOOPBACK}:${BACKEND_PORTS.smtp}`, from: 'Miftah <codes@miftah.example>' },
+  whatsapp: {
+    appSecret: 'development-app-secret',
+    verifyToken: 'development-verify-token',
+    baseUrl: `http://${LOOPBACK}:${BACKEND_PORTS.whatsapp}`,
+    version: 'v26.0',
+  },
+};
+
+/** The one access token that the WhatsApp stand-in accepts. */
+export const DEV_WHATSAPP_TOKEN = 'development-access-token';

@@ -1,0 +1,42 @@
+// How the server and the two web apps are bundled, for `npm run build` and `npm run dev` alike.
+import type { BuildOptions } from 'esbuild';
+import { join } from 'node:path';
+
+/** The functions runtime must share these with our code, so they are installed and not bundled. */
+export const RUNTIME_PACKAGES = ['firebase-admin', 'firebase-functions'];
+
+const forBrowsers: BuildOptions = {
+  bundle: true,
+  minify: true,
+  charset: 'utf8',
+  target: 'es2022',
+  tsconfig: 'tsconfig.web.json',
+  loader: { '.ttf': 'file', '.html': 'copy' },
+};
+
+/** The functions serve the web apps, which therefore go inside their folder. */
+export function serverBundles(functionsEntry: string, folder: string): BuildOptions[] {
+  return [
+    {
+      entryPoints: [functionsEntry],
+      outfile: join(folder, 'index.js'),
+      bundle: true,
+      platform: 'node',
+      target: 'node20',
+      tsconfig: 'tsconfig.node.json',
+      external: RUNTIME_PACKAGES,
+    },
+    {
+      ...forBrowsers,
+      entryPoints: ['web/widget/index.ts'],
+      outfile: join(folder, 'web/widget/widget.js'),
+      // The widget puts its styles inside its own shadow root.
+      loader: { ...forBrowsers.loader, '.css': 'text' },
+    },
+    {
+      ...forBrowsers,
+      entryPoints: ['web/console/index.tsx', 'web/console/index.html'],
+      outdir: join(folder, 'web/console'),
+    },
+  ];
+}

@@ -1,3 +1,5 @@
+const phoneProjects = require('./test/support/app/projects.js');
+
 const onNode = {
   testEnvironment: 'node',
   transform: { '\\.[mc]?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
@@ -20,5 +22,6 @@ module.exports = {
       displayName: 'server',
       testMatch: ['<rootDir>/test/{rules,server}/**/*.test.ts'],
     },
+    ...phoneProjects,
   ],
 };

@@ -15,10 +15,13 @@ const forBrowsers: BuildOptions = {
 };
 
 /** The functions serve the web apps, which therefore go inside their folder. */
-export function serverBundles(functionsEntry: string, folder: string): BuildOptions[] {
+export function serverBundles(
+  entries: { functions: string; console: string },
+  folder: string,
+): BuildOptions[] {
   return [
     {
-      entryPoints: [functionsEntry],
+      entryPoints: [entries.functions],
       outfile: join(folder, 'index.js'),
       bundle: true,
       platform: 'node',
@@ -35,7 +38,8 @@ export function serverBundles(functionsEntry: string, folder: string): BuildOpti
     },
     {
       ...forBrowsers,
-      entryPoints: ['web/console/index.tsx', 'web/console/index.html'],
+      entryPoints: [entries.console, 'web/console/index.html'],
+      entryNames: '[name]',
       outdir: join(folder, 'web/console'),
     },
   ];

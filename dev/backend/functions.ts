@@ -8,7 +8,8 @@ const CALLED_FIRST = ['requestCode', 'verifyCode', 'actOnConversation', 'whatsap
 
 /** Builds once, and again at each change until it is stopped. The emulator reloads by itself. */
 export async function watchFunctions(): Promise<{ stop(): Promise<unknown> }> {
-  const bundles = serverBundles('dev/functions/index.ts', 'dev/functions/lib');
+  const entries = { functions: 'dev/functions/index.ts', console: 'dev/console/index.tsx' };
+  const bundles = serverBundles(entries, 'dev/functions/lib');
   const builders = await Promise.all(bundles.map((bundle) => context(bundle)));
   await Promise.all(builders.map((builder) => builder.rebuild()));
   await Promise.all(builders.map((builder) => builder.watch()));

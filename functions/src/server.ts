@@ -22,6 +22,9 @@ export interface Server {
     whatsappAppSecret: string;
     whatsappVerifyToken: string;
   };
+  /** What the console needs to sign in with Firebase. Neither is a secret. */
+  projectId: string;
+  webApiKey: string;
   /** The folder that holds the built console and widget. */
   webFolder: string;
 }

@@ -14,6 +14,8 @@ import { createSmtpMailer } from './signIn/mailer';
 import { createWhatsAppApi } from './whatsapp/api';
 
 const settingsSchema = z.object({
+  projectId: z.string().min(1),
+  webApiKey: z.string().min(1),
   hashKey: z.string().min(32),
   smtp: z.object({ url: z.url({ protocol: /^smtps?$/ }), from: z.string().min(1) }),
   whatsapp: z.object({
@@ -38,7 +40,7 @@ export function createServer(operatorSettings: unknown): Server {
   if (!parsed.success) {
     throw new Error(`MIFTAH_SETTINGS is incomplete.\n${z.prettifyError(parsed.error)}`);
   }
-  const { hashKey, smtp, whatsapp, apns, model } = parsed.data;
+  const { projectId, webApiKey, hashKey, smtp, whatsapp, apns, model } = parsed.data;
   return {
     db: getFirestore(),
     auth: getAuth(),
@@ -52,6 +54,8 @@ export function createServer(operatorSettings: unknown): Server {
       whatsappAppSecret: whatsapp.appSecret,
       whatsappVerifyToken: whatsapp.verifyToken,
     },
+    projectId,
+    webApiKey,
     webFolder: join(__dirname, 'web'),
   };
 }

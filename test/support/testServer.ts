@@ -114,6 +114,8 @@ export async function aTestServer(facts?: CompanyFacts) {
       whatsappAppSecret: DEV_SETTINGS.whatsapp.appSecret,
       whatsappVerifyToken: DEV_SETTINGS.whatsapp.verifyToken,
     },
+    projectId,
+    webApiKey: DEV_SETTINGS.webApiKey,
     webFolder: resolve('dev/functions/lib/web'),
   };
 

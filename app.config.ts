@@ -18,62 +18,65 @@ const arabic: typeof english = {
   NSPhotoLibraryUsageDescription: 'يفتح مفتاح صورك لتتمكن من إرسال إحداها إلى العميل.',
 };
 
-const config: ExpoConfig = {
-  name: 'Miftah',
-  slug: 'miftah',
-  version: '1.0.0',
-  platforms: ['ios', 'android'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  icon: './assets/icon.png',
-  locales: {
-    en: { ios: english, android: { app_name: english.CFBundleDisplayName } },
-    ar: { ios: arabic, android: { app_name: arabic.CFBundleDisplayName } },
-  },
-  ios: {
-    bundleIdentifier: APP_ID,
-    config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
-  },
-  android: {
-    package: APP_ID,
-    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
-    // Saved chats must not travel to another phone in a backup.
-    allowBackup: false,
-    adaptiveIcon: {
-      foregroundImage: './assets/key.png',
-      monochromeImage: './assets/key.png',
-      backgroundColor: DARK_PAGE,
+/** `assets` is the way to the assets folder from the project that is being built. */
+export function appConfig(assets: string): ExpoConfig {
+  return {
+    name: 'Miftah',
+    slug: 'miftah',
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: `${assets}/icon.png`,
+    locales: {
+      en: { ios: english, android: { app_name: english.CFBundleDisplayName } },
+      ar: { ios: arabic, android: { app_name: arabic.CFBundleDisplayName } },
     },
-  },
-  plugins: [
-    'expo-font',
-    ['expo-secure-store', { faceIDPermission: false }],
-    // The app mirrors itself by its own language, so the phone's must not mirror it again.
-    ['expo-localization', { supportsRTL: false }],
-    [
-      'expo-audio',
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
-    ],
-    [
-      'expo-image-picker',
-      {
-        cameraPermission: english.NSCameraUsageDescription,
-        photosPermission: english.NSPhotoLibraryUsageDescription,
-        microphonePermission: false,
+    ios: {
+      bundleIdentifier: APP_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
+    },
+    android: {
+      package: APP_ID,
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+      // Saved chats must not travel to another phone in a backup.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: `${assets}/key.png`,
+        monochromeImage: `${assets}/key.png`,
+        backgroundColor: DARK_PAGE,
       },
+    },
+    plugins: [
+      'expo-font',
+      ['expo-secure-store', { faceIDPermission: false }],
+      // The app mirrors itself by its own language, so the phone's must not mirror it again.
+      ['expo-localization', { supportsRTL: false }],
+      [
+        'expo-audio',
+        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: english.NSCameraUsageDescription,
+          photosPermission: english.NSPhotoLibraryUsageDescription,
+          microphonePermission: false,
+        },
+      ],
+      ['expo-notifications', { icon: `${assets}/notification.png`, color: ORANGE }],
+      [
+        'expo-splash-screen',
+        {
+          image: `${assets}/key.png`,
+          imageWidth: 200,
+          backgroundColor: '#FFFFFF',
+          dark: { backgroundColor: DARK_PAGE },
+        },
+      ],
     ],
-    ['expo-notifications', { icon: './assets/notification.png', color: ORANGE }],
-    [
-      'expo-splash-screen',
-      {
-        image: './assets/key.png',
-        imageWidth: 200,
-        backgroundColor: '#FFFFFF',
-        dark: { backgroundColor: DARK_PAGE },
-      },
-    ],
-  ],
-};
+  };
+}
 
-export default config;
+export default appConfig('./assets');

@@ -1,0 +1,54 @@
+// Signing in, Settings, the status sheet and the Breather.
+import { common } from '../../../src/i18n/strings/common';
+import { settings } from '../../../src/i18n/strings/settings';
+import { signIn } from '../../../src/i18n/strings/signIn';
+import { status } from '../../../src/i18n/strings/status';
+import type { Scene, Stage } from '../scene';
+
+const NEARLY_FULL_BREATH_MS = 3000;
+
+async function askForCode({ page, language, tap }: Stage, email: string): Promise<void> {
+  await page.getByLabel(signIn.email[language]).fill(email);
+  await tap(signIn.sendCode);
+}
+
+export const scenes: Scene[] = [
+  { name: 'sign-in', as: null, arrange: ({ see }) => see(signIn.sendCode) },
+  {
+    name: 'sign-in-unknown',
+    as: null,
+    async arrange(stage) {
+      await askForCode(stage, 'sam@example.com');
+      await stage.see(signIn.problem.unknown_email);
+    },
+  },
+  {
+    name: 'sign-in-code',
+    as: null,
+    async arrange(stage) {
+      // The server would refuse this many codes for one address.
+      await stage.page.route('**/requestCode', (route) =>
+        route.fulfill({ json: { result: { status: 'sent' } } }),
+      );
+      await askForCode(stage, 'sara@dune.example');
+      await stage.page.getByLabel(signIn.code[stage.language]).fill('4815');
+    },
+  },
+  { name: 'away', arrange: ({ tap }) => tap(status.available) },
+  {
+    name: 'breather',
+    async arrange({ page, tap }) {
+      await tap(common.settings);
+      await tap(status.breather.start);
+      await page.waitForTimeout(NEARLY_FULL_BREATH_MS);
+    },
+  },
+  { name: 'settings', arrange: ({ tap }) => tap(common.settings) },
+  {
+    name: 'settings-sign-out',
+    async arrange({ tap }) {
+      await tap(common.settings);
+      await tap(settings.signOut);
+    },
+  },
+];

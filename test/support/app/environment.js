@@ -1,0 +1,36 @@
+// jest-expo's environment, with a real network for Firebase to reach the emulators over.
+const { getIOSPreset } = require('jest-expo/config');
+const { Agent } = require('node:http');
+const NodeRequest = require('xhr2');
+
+const { TestEnvironment } = require(getIOSPreset().testEnvironment);
+
+// The emulator closes idle connections, and reusing one fails with ECONNRESET.
+NodeRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+
+class XMLHttpRequest extends NodeRequest {
+  // Firestore sends each GET with an empty body, and xhr2 would warn of every one.
+  send(body) {
+    super.send(body || undefined);
+  }
+}
+
+module.exports = class PhoneEnvironment extends TestEnvironment {
+  timers = [];
+
+  constructor(...args) {
+    super(...args);
+    this.global.realNetwork = { fetch, XMLHttpRequest, URL, URLSearchParams };
+    this.global.setTimeout = (...timerArgs) => {
+      const timer = setTimeout(...timerArgs);
+      this.timers.push(timer);
+      return timer;
+    };
+  }
+
+  // Firestore and react-query leave timers behind, which would keep Jest running.
+  async teardown() {
+    this.timers.forEach(clearTimeout);
+    await super.teardown();
+  }
+};

@@ -1,0 +1,35 @@
+// Runs before each app test file: the real network, and the native libraries' own mocks.
+import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
+
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// An icon is a letter of a font, which would otherwise count as part of its button's name.
+jest.mock('@expo/vector-icons/Ionicons', () => {
+  const { createElement } = jest.requireActual('react');
+  return (props: object) => createElement('Icon', props);
+});
+
+Object.assign(globalThis, globalThis.realNetwork);
+
+// A function's first call can take seconds while the emulator starts a worker for it.
+configure({ asyncUtilTimeout: 20_000 });
+
+// Firestore logs every lost connection, which the offline tests cause on purpose.
+setLogLevel('silent');
+
+// The server answers when it likes, so its updates cannot be wrapped in act().
+const logError = console.error;
+console.error = (...parts) => {
+  if (!/not wrapped in act|not configured to support act/.test(String(parts[0])))
+    logError(...parts);
+};

@@ -1,8 +1,10 @@
 // The operator's settings for development: the real adapters, pointed at the local stand-ins.
-import { BACKEND_PORTS, LOOPBACK, PROJECT_ID } from './addresses';
+import { BACKEND_PORTS, LOOPBACK, PROJECT_ID, REGION } from './addresses';
 
 export const DEV_SETTINGS = {
   projectId: PROJECT_ID,
+  region: REGION,
+  authOrigins: [`http://${LOOPBACK}:${BACKEND_PORTS.auth}`],
   webApiKey: 'development-api-key',
   hashKey: 'development-hash-key-that-protects-nothing',
   smtp: { url: `smtp://${LOOPBACK}:${BACKEND_PORTS.smtp}`, from: 'Miftah <codes@miftah.example>' },

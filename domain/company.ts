@@ -5,7 +5,7 @@ import { idSchema, orNull } from './fields';
 import { hoursSchema } from './hours';
 import { bilingual, type Language } from './language';
 import { isTimeZone } from './localTime';
-import { MAX_BODY_LENGTH } from './message';
+import { MAX_BODY_LENGTH } from './limits';
 
 const nameSchema = z.string().trim().min(1).max(60);
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const languageSchema = z.enum(['en', 'ar']);
+// Marked pure, so that the widget can use this file's functions without bundling zod.
+export const languageSchema = /* @__PURE__ */ z.enum(['en', 'ar']);
 export type Language = z.infer<typeof languageSchema>;
 
 /** The same text in both languages. */

@@ -3,15 +3,7 @@
 import { idSchema } from './fields';
 import type { ChatKey } from './paths';
 
-const MEGABYTE = 1024 * 1024;
-
-/** The largest file that is copied from a customer. */
-export const MAX_MEDIA_BYTES = 16 * MEGABYTE;
-
-/** The largest photo that staff or a web visitor can upload, which is WhatsApp's limit. */
-export const MAX_PHOTO_BYTES = 5 * MEGABYTE;
-
-export const PHOTO_LONG_EDGE_PX = 2048;
+export { MAX_MEDIA_BYTES, MAX_PHOTO_BYTES, PHOTO_LONG_EDGE_PX } from './limits';
 
 /** GET reads the file and PUT uploads it. A file has the id of the message that carries it. */
 export function mediaPath(chat: ChatKey, messageId: string): string {

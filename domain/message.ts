@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { SECOND_MS } from './durations';
 import { idSchema, instantSchema, orNull } from './fields';
 import { languageSchema } from './language';
+import { MAX_BODY_LENGTH } from './limits';
 
-export const MAX_BODY_LENGTH = 4096;
+export { MAX_BODY_LENGTH };
 
 /** What a person may send or note. firestore.rules holds the same limits. */
 export const bodySchema = z.string().trim().min(1).max(MAX_BODY_LENGTH);
@@ -84,6 +85,9 @@ export const messageSchema = z.object({
   /** For a WhatsApp customer, their own timestamp in whole seconds. */
   sentAt: instantSchema,
   deliveryState: z.enum(['pending', 'sent', 'delivered', 'failed']),
+
+  /** Its place in what a web visitor sees. Null until they may see it. */
+  sequence: orNull(z.int()),
 
   // From a customer.
   /** 1 for the chat's first customer message to reach us, 2 for the next, and so on. */

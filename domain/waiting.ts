@@ -59,11 +59,12 @@ export function afterReplySent(
   reply: Message,
   arrivedSince: Message | null,
 ): Change {
+  // After a notice the inbox still shows what the customer asked.
+  if (reply.isNotice) return NO_CHANGE;
+
   const shown = arrivedSince
     ? {}
     : { preview: previewOf(reply), lastMessageAt: later(conversation.lastMessageAt, reply.sentAt) };
-  if (reply.isNotice) return { fields: shown };
-
   const answeredArrivals = arrivedSince?.arrival ? arrivedSince.arrival - 1 : conversation.arrivals;
   const stillWaiting = arrivedSince !== null && conversation.waitingSince !== null;
   return {

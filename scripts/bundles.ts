@@ -11,7 +11,7 @@ const forBrowsers: BuildOptions = {
   charset: 'utf8',
   target: 'es2022',
   tsconfig: 'tsconfig.web.json',
-  loader: { '.ttf': 'file', '.html': 'copy' },
+  loader: { '.ttf': 'file', '.woff2': 'file', '.html': 'copy' },
 };
 
 /** The functions serve the web apps, which therefore go inside their folder. */

@@ -22,7 +22,9 @@ export interface Server {
     whatsappAppSecret: string;
     whatsappVerifyToken: string;
   };
-  /** What the console needs to sign in with Firebase. Neither is a secret. */
+  /** What the console needs to sign in with Firebase. None of it is secret. */
+  region: string;
+  authOrigins: string[];
   projectId: string;
   webApiKey: string;
   /** The folder that holds the built console and widget. */

@@ -15,6 +15,10 @@ import { createWhatsAppApi } from './whatsapp/api';
 
 const settingsSchema = z.object({
   projectId: z.string().min(1),
+  region: z.string().min(1),
+  authOrigins: z
+    .array(z.url())
+    .default(['https://identitytoolkit.googleapis.com', 'https://securetoken.googleapis.com']),
   webApiKey: z.string().min(1),
   hashKey: z.string().min(32),
   smtp: z.object({ url: z.url({ protocol: /^smtps?$/ }), from: z.string().min(1) }),
@@ -40,7 +44,7 @@ export function createServer(operatorSettings: unknown): Server {
   if (!parsed.success) {
     throw new Error(`MIFTAH_SETTINGS is incomplete.\n${z.prettifyError(parsed.error)}`);
   }
-  const { projectId, webApiKey, hashKey, smtp, whatsapp, apns, model } = parsed.data;
+  const { hashKey, smtp, whatsapp, apns, model, ...firebaseProject } = parsed.data;
   return {
     db: getFirestore(),
     auth: getAuth(),
@@ -54,8 +58,7 @@ export function createServer(operatorSettings: unknown): Server {
       whatsappAppSecret: whatsapp.appSecret,
       whatsappVerifyToken: whatsapp.verifyToken,
     },
-    projectId,
-    webApiKey,
+    ...firebaseProject,
     webFolder: join(__dirname, 'web'),
   };
 }

@@ -42,11 +42,12 @@ function aClock() {
 /** Parses bodies as Cloud Functions does before a handler sees the request. */
 function httpFunctions(server: () => Server) {
   const options = { limit: '32mb', verify: (request, _response, body) => (request.rawBody = body) };
+  let webApp;
   return express()
     .set('env', 'test')
     .use(express.json(options), express.text(options), express.raw({ ...options, type: '*/*' }))
     .use('/whatsappWebhook', (request, response) => answerWebhook(server(), request, response))
-    .use('/web', (request, response) => createWebApp(server())(request, response));
+    .use('/web', (request, response) => (webApp ??= createWebApp(server()))(request, response));
 }
 
 /** Runs the triggers of each new message and outcome, until they create no more. */
@@ -115,6 +116,8 @@ export async function aTestServer(facts?: CompanyFacts) {
       whatsappVerifyToken: DEV_SETTINGS.whatsapp.verifyToken,
     },
     projectId,
+    region: DEV_SETTINGS.region,
+    authOrigins: DEV_SETTINGS.authOrigins,
     webApiKey: DEV_SETTINGS.webApiKey,
     webFolder: resolve('dev/functions/lib/web'),
   };

@@ -12,10 +12,18 @@ export async function createAccount(
   server: Pick<Server, 'db' | 'auth'>,
   account: NewAccount,
 ): Promise<User> {
-  const { tenantId, email, role } = account;
-  const { uid } = await server.auth.createUser({ uid: account.id, email });
-  await server.auth.setCustomUserClaims(uid, { tenantId, role });
-  const { id, ...fields } = userSchema.parse({ active: true, ...account, id: uid });
+  const { uid } = await server.auth.createUser({ uid: account.id, email: account.email });
+  return completeAccount(server, { ...account, id: uid });
+}
+
+/** Gives an Auth user their claims and their user document. */
+export async function completeAccount(
+  server: Pick<Server, 'db' | 'auth'>,
+  account: NewAccount & { id: string },
+): Promise<User> {
+  const { id, ...fields } = userSchema.parse({ active: true, ...account });
+  const { tenantId, role } = fields;
+  await server.auth.setCustomUserClaims(id, { tenantId, role });
   await server.db.doc(paths.user({ tenantId, userId: id })).create(fields);
   return { id, ...fields };
 }

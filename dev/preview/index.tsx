@@ -28,7 +28,6 @@ const styles = StyleSheet.create({
     flex: 1,
     width: '100%',
     maxWidth: 430,
-    alignSelf: 'center',
     overflow: 'hidden',
     marginHorizontal: 'auto',
   },

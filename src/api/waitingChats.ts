@@ -5,7 +5,7 @@ import type { Attention } from '../../domain/inbox';
 import { paths, type UserKey } from '../../domain/paths';
 import type { Backend } from './backend';
 
-const WAITING: Attention[] = ['waiting', 'overdue'];
+export const WAITING: Attention[] = ['waiting', 'overdue'];
 const MOST_CHATS = 100;
 
 export async function findChatsWaitingFor(

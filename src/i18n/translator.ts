@@ -4,7 +4,8 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { resourceIn, type EnglishResource } from './catalogue';
+import { resourceIn, type EnglishResource } from '../../domain/strings/catalogue';
+import { signIn } from '../../domain/strings/signIn';
 import { common } from './strings/common';
 import { composer } from './strings/composer';
 import { conversation } from './strings/conversation';
@@ -14,8 +15,8 @@ import { photo } from './strings/photo';
 import { push } from './strings/push';
 import { search } from './strings/search';
 import { settings } from './strings/settings';
-import { signIn } from './strings/signIn';
 import { status } from './strings/status';
+import { thread } from './strings/thread';
 import { time } from './strings/time';
 import { today } from './strings/today';
 
@@ -31,6 +32,7 @@ const strings = {
   settings,
   signIn,
   status,
+  thread,
   time,
   today,
 };

@@ -17,6 +17,8 @@ export interface Session extends UserKey {
   cache: DeviceCache;
 }
 
+type EndReason = 'expired' | 'signedOut';
+
 export interface SessionState {
   isRestored: boolean;
   session: Session | null;
@@ -25,13 +27,41 @@ export interface SessionState {
   restore: () => Promise<void>;
   signIn: (token: string) => Promise<void>;
   /** Expiry keeps the drafts and outbox for the user's return. Signing out keeps nothing. */
-  end: (reason: 'expired' | 'signedOut') => Promise<void>;
+  end: (reason: EndReason) => Promise<void>;
 }
 
 const SIGNED_IN_KEY = 'signedInUser';
 const userKeySchema = z.object({ tenantId: idSchema, userId: idSchema });
 
-export function createSessionStore({ backend, storage, push }: Services): StoreApi<SessionState> {
+/** Each step runs whatever becomes of the others. */
+async function clearUpAfter(
+  session: Session,
+  reason: EndReason,
+  services: Services,
+): Promise<void> {
+  const isForGood = reason === 'signedOut';
+  const steps: (() => unknown)[] = [
+    () => services.storage.removeItem(SIGNED_IN_KEY),
+    () => discardTokens(session.backend),
+    () => services.push.unregister(),
+    () => session.cache.close(isForGood ? 'everything' : 'copies'),
+    () => services.attachments.forgetAll(),
+    () => isForGood && services.photos.folderOf(session).erase(),
+  ];
+  await Promise.all(
+    steps.map(async (step) => {
+      try {
+        await step();
+      } catch (error) {
+        reportProblem('ending the session', error);
+      }
+    }),
+  );
+}
+
+export function createSessionStore(services: Services): StoreApi<SessionState> {
+  const { backend, storage } = services;
+
   async function open(user: UserKey): Promise<Session> {
     return { ...user, backend, cache: await openDeviceCache(storage, user) };
   }
@@ -61,12 +91,7 @@ export function createSessionStore({ backend, storage, push }: Services): StoreA
       const { session } = get();
       if (!session) return;
       set({ session: null, hasExpired: reason === 'expired' });
-      await Promise.all([
-        session.cache.close(reason === 'expired' ? 'copies' : 'everything'),
-        storage.removeItem(SIGNED_IN_KEY),
-        discardTokens(backend),
-        push.unregister(),
-      ]).catch((error) => reportProblem('ending the session', error));
+      await clearUpAfter(session, reason, services);
     },
   }));
 }

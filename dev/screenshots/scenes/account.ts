@@ -1,7 +1,7 @@
 // Signing in, Settings, the status sheet and the Breather.
+import { signIn } from '../../../domain/strings/signIn';
 import { common } from '../../../src/i18n/strings/common';
 import { settings } from '../../../src/i18n/strings/settings';
-import { signIn } from '../../../src/i18n/strings/signIn';
 import { status } from '../../../src/i18n/strings/status';
 import type { Scene, Stage } from '../scene';
 

@@ -1,4 +1,4 @@
-import type { Strings } from '../catalogue';
+import type { Strings } from './catalogue';
 
 export const signIn = {
   tagline: { en: "Your showroom's team inbox", ar: 'صندوق الوارد لفريق معرضك' },

@@ -11,6 +11,7 @@ import { inThreadOrder, messageSchema } from '../../domain/message';
 import { outcomeSchema } from '../../domain/outcome';
 import { paths } from '../../domain/paths';
 import type { User } from '../../domain/user';
+import { saveCustomer, type Customer } from '../../functions/src/conversations/customer';
 import { addMessage, saveChange, type NewMessage } from '../../functions/src/conversations/store';
 import type { Server } from '../../functions/src/server';
 import { aLocation, aTenant } from './builders';
@@ -101,6 +102,15 @@ export async function seedCompany(
     },
     changeUser: (user: User, fields: Partial<User>) =>
       db.doc(paths.user({ tenantId, userId: user.id })).update(fields),
+    /** Registers a phone for pushes. Its token is the user's id. */
+    addDevice: (user: User) =>
+      db
+        .collection(paths.devices({ tenantId, userId: user.id }))
+        .add({ route: 'fcm', token: user.id }),
+    changeCustomer: (chat: Chat, fields: Partial<Customer>) =>
+      db.runTransaction(async (transaction) =>
+        saveCustomer(server, transaction, chatKeyOf(chat), fields),
+      ),
 
     readChat,
     readChats: async () => {

@@ -29,7 +29,7 @@ function pageOf({ colour, background, keyScale }: Drawing): string {
   return `
     <body style="margin: 0; background: ${background}">
       <svg viewBox="-50 -50 100 100" style="display: block">
-        <g transform="scale(${keyScale}) rotate(-45) translate(-4 0)" fill="none" stroke="${colour}"
+        <g transform="scale(${keyScale}) translate(0 -5.4) rotate(-45) translate(-4 0)" fill="none" stroke="${colour}"
            stroke-width="8" stroke-linecap="round" stroke-linejoin="round">
           <circle cx="22" r="19" />
           <circle cx="26" r="5" fill="${colour}" stroke="none" />

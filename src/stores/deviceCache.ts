@@ -10,7 +10,7 @@ import type { KeyValueStorage } from '../services/storage';
 /** Raise it when a copy's meaning changes. Copies in another format are dropped at launch. */
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'saved/';
-export const MAX_SAVED_BYTES = 1_800_000;
+const MAX_SAVED_BYTES = 1_800_000;
 
 /** In the order of eviction. */
 const kindSchema = z.enum(['copy', 'pinnedCopy', 'work']);

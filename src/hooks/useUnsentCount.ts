@@ -1,4 +1,8 @@
+import { useStore } from 'zustand';
+
+import { useOutbox } from './useOutbox';
+
 /** How many messages signing out would lose. */
 export function useUnsentCount(): number {
-  return 0;
+  return useStore(useOutbox().outbox, ({ entries }) => entries.length);
 }

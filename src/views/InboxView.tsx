@@ -1,0 +1,59 @@
+// The inbox's list under one filter. Key it by the filter, so that each starts at its first page.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+
+import type { InboxFilter } from '../api/inbox';
+import { AwaitedState } from '../components/AwaitedState';
+import { ChatList } from '../components/ChatList';
+import { EmptyState } from '../components/PageState';
+import { useInbox } from '../hooks/useInbox';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+
+interface Props {
+  filter: InboxFilter;
+  onShowAll: () => void;
+}
+
+export function InboxView({ filter, onShowAll }: Props): ReactElement {
+  const { t } = useTranslation();
+  const inbox = useInbox(filter);
+  const pullToRefresh = usePullToRefresh(inbox.refresh);
+  // A list whose listener has stopped would look current and never change.
+  const chats = inbox.error ? [] : (inbox.data ?? []);
+
+  return (
+    <ChatList
+      data={chats}
+      refreshControl={<RefreshControl {...pullToRefresh} />}
+      onEndReached={inbox.loadMore}
+      // Only the server can say that nobody is waiting: a saved copy cannot.
+      ListEmptyComponent={
+        inbox.isLive ? (
+          <NoChats filter={filter} onShowAll={onShowAll} />
+        ) : (
+          <AwaitedState of={inbox} offlineMessage={t('inbox.notSaved')} />
+        )
+      }
+      ListFooterComponent={
+        inbox.isLoadingMore && chats.length > 0 ? (
+          <AwaitedState of={inbox} offlineMessage={t('inbox.moreNotSaved')} />
+        ) : null
+      }
+    />
+  );
+}
+
+function NoChats({ filter: { scope, labelId }, onShowAll }: Props): ReactElement {
+  const { t } = useTranslation();
+  const narrowedBy = labelId === null ? scope : 'label';
+  if (narrowedBy === 'all')
+    return <EmptyState icon="sparkles-outline" message={t('inbox.empty.all')} />;
+  return (
+    <EmptyState
+      icon="file-tray-outline"
+      message={t(`inbox.empty.${narrowedBy}`)}
+      action={{ label: t('inbox.showAll'), onPress: onShowAll }}
+    />
+  );
+}

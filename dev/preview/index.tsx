@@ -8,6 +8,9 @@ import { useDirection } from '../../src/i18n/useLanguage';
 import { signInWithoutCode } from '../phone/emulators';
 import { createPreviewServices } from './services';
 
+/** They grow with their text, and have no focus ring. */
+const INPUTS_AS_ON_A_PHONE = 'textarea { field-sizing: content } input, textarea { outline: none }';
+
 const services = createPreviewServices();
 const userId = new URLSearchParams(window.location.search).get('as');
 const signedIn = userId ? signInWithoutCode(services, userId) : Promise.resolve();
@@ -18,6 +21,7 @@ function Preview(): ReactElement {
   const browserProps = { dir: useDirection() };
   return (
     <View {...browserProps} style={styles.phone}>
+      <style>{INPUTS_AS_ON_A_PHONE}</style>
       <App services={services} />
     </View>
   );

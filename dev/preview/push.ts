@@ -60,7 +60,7 @@ export function createFakePushGateway(registration: PushRegistration): FakePushG
       else tapBeforeLaunch = push;
     },
     changeToken(token) {
-      gateway.registration = { status: 'granted', address: { route: 'fcm', token } };
+      gateway.registration = { status: 'granted', address: { route: 'apns_sandbox', token } };
       onNewAddress?.();
     },
   };

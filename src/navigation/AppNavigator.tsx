@@ -14,10 +14,12 @@ import { useAwayExpiry } from '../hooks/useAwayExpiry';
 import { useIncomingPushes } from '../hooks/useIncomingPushes';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useOutboxWorker } from '../hooks/useOutboxWorker';
+import { useInterruptedPhotoPick } from '../hooks/usePhotoPick';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { useDirection } from '../i18n/useLanguage';
 import { BreatherScreen } from '../screens/BreatherScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
+import { CropPhotoScreen } from '../screens/CropPhotoScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { OutcomeScreen } from '../screens/OutcomeScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
@@ -58,6 +60,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen name="CropPhoto" component={CropPhotoScreen} />
           <Stack.Screen name="Breather" component={BreatherScreen} />
         </Stack.Group>
       </Stack.Navigator>
@@ -69,6 +72,7 @@ export function AppNavigator(): ReactElement {
 /** A component of its own, so that its changes of state draw no screen again. */
 function BackgroundWork({ navigator }: { navigator: NavigationContainerRef<Routes> }): null {
   useOutboxWorker();
+  useInterruptedPhotoPick(navigator);
   usePushRegistration();
   useIncomingPushes(navigator);
   useAwayExpiry();

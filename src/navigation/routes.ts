@@ -1,7 +1,9 @@
 // The screens behind sign-in, and what each is opened with.
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { Language } from '../../domain/language';
 import type { OutcomeDetails } from '../../domain/outcome';
+import type { Picture } from '../services/photos';
 
 export type Routes = {
   Home: undefined;
@@ -11,6 +13,7 @@ export type Routes = {
   RecordOutcome: { conversationId: string; type: OutcomeDetails['type'] };
   /** `path` is a media path. */
   PhotoViewer: { path: string };
+  CropPhoto: { conversationId: string; language: Language; picture: Picture };
   Settings: undefined;
   Breather: undefined;
 };

@@ -49,7 +49,7 @@ export async function aPhone({ language = 'en', services: replace }: PhoneFacts 
     haptics: { tick: jest.fn(), pulse: jest.fn() },
     push: createFakePushGateway({
       status: 'granted',
-      address: { route: 'fcm', token: randomUUID() },
+      address: { route: 'apns_sandbox', token: randomUUID() },
     }),
     Pager: jest.fn(Pager),
     phoneLanguage: language,

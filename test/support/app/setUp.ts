@@ -24,6 +24,9 @@ Object.assign(globalThis, globalThis.realNetwork);
 // A function's first call can take seconds while the emulator starts a worker for it.
 configure({ asyncUtilTimeout: 20_000 });
 
+// With a controlled clock, `findBy` would race through its timeout and not wait for the server.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
+
 // Firestore logs every lost connection, which the offline tests cause on purpose.
 setLogLevel('silent');
 

@@ -49,3 +49,8 @@ export function controlClock() {
 export function passTime(ms: number) {
   return act(() => jest.advanceTimersByTime(ms));
 }
+
+/** From here on, only `passTime` moves a controlled clock. */
+export function stopClock() {
+  jest.setTimerTickMode({ mode: 'manual' });
+}

@@ -1,0 +1,170 @@
+// The transactions that end a turn. Each stores nothing if the chat has moved on since it was read.
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { Location } from '../../../domain/company';
+import {
+  chatKeyOf,
+  conversationSchema,
+  NO_CHANGE,
+  type Change,
+  type Conversation,
+} from '../../../domain/conversation';
+import { parseDocument } from '../../../domain/fields';
+import { handOver } from '../../../domain/ownership';
+import { paths } from '../../../domain/paths';
+import { readLocation } from '../company';
+import { saveCustomer } from '../conversations/customer';
+import { addMessage, saveChange } from '../conversations/store';
+import { recordOutcome } from '../outcomes/record';
+import type { Server } from '../server';
+import type { Handover } from './decide/decision';
+import { briefsOf } from './decide/jobs';
+import type { Dialogue } from './dialogue';
+import type { Response } from './respond';
+import { sayHandover } from './say/handover';
+
+const FAILURES_BEFORE_HANDOVER = 3;
+const FAILURE: Handover = { reason: 'agent_failed', priority: 'normal' };
+
+/** The fields that the agent keeps on a conversation for itself. */
+interface AgentFields {
+  dialogue?: Dialogue;
+  failedTurns: number;
+}
+
+export function isAgentDue(conversation: Conversation): boolean {
+  return conversation.state === 'agent' && conversation.agentDueAt !== null;
+}
+
+export function isReachable(conversation: Conversation): boolean {
+  return conversation.channel === 'whatsapp' || conversation.hasPhone;
+}
+
+/** Null when the turn is no longer wanted: a colleague took over, or a newer turn will answer. */
+function ifStillDue<Result>(
+  server: Server,
+  read: Conversation,
+  commit: (
+    transaction: Transaction,
+    conversation: Conversation,
+    failedTurns: number,
+  ) => Result | Promise<Result>,
+): Promise<Result | null> {
+  return server.db.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(server.db.doc(paths.conversation(chatKeyOf(read))));
+    if (!snapshot.exists) return null;
+    const conversation = parseDocument(conversationSchema, snapshot);
+    if (!isAgentDue(conversation) || conversation.arrivals !== read.arrivals) return null;
+    // Taken over and handed back in the meantime: that Hand back has a turn of its own.
+    if (conversation.agentDueAt?.getTime() !== read.agentDueAt?.getTime()) return null;
+    return commit(transaction, conversation, Number(snapshot.get('failedTurns') ?? 0));
+  });
+}
+
+function save(
+  server: Server,
+  transaction: Transaction,
+  conversation: Conversation,
+  change: Change,
+  own: AgentFields,
+): void {
+  saveChange(server, transaction, conversation, {
+    ...change,
+    fields: { ...change.fields, ...own },
+  });
+}
+
+export function commitResponse(
+  server: Server,
+  read: Conversation,
+  location: Location,
+  response: Response,
+): Promise<'done' | 'slot_unavailable' | null> {
+  const { reply, dialogue, outcome, marketing, handover } = response;
+  return ifStillDue(server, read, async (transaction, current) => {
+    const newName = current.customerName ? null : dialogue.details.name;
+    const named = newName ? { customerName: newName } : {};
+    const conversation = { ...current, ...named };
+
+    if (outcome) {
+      const id = server.db.collection(paths.outcomes(conversation.tenantId)).doc().id;
+      const recorded = await recordOutcome(server, transaction, {
+        id,
+        conversation,
+        location,
+        details: outcome,
+      });
+      if (recorded === 'slot_unavailable') return recorded;
+    }
+    if (marketing) {
+      saveCustomer(server, transaction, chatKeyOf(conversation), {
+        marketing,
+        marketingChangedAt: server.now(),
+      });
+    }
+    addMessage(server, transaction, conversation, { author: 'agent', ...reply });
+
+    const { fields, event } = handover
+      ? handOver(conversation, handover.reason, handover.priority)
+      : NO_CHANGE;
+    const answered = {
+      language: reply.language,
+      brief: briefsOf(dialogue),
+      handledArrivals: conversation.arrivals,
+      agentDueAt: null,
+    };
+    save(
+      server,
+      transaction,
+      conversation,
+      { fields: { ...fields, ...named, ...answered }, event },
+      { dialogue, failedTurns: 0 },
+    );
+    return 'done';
+  });
+}
+
+export async function commitSilence(
+  server: Server,
+  read: Conversation,
+  dialogue: Dialogue,
+): Promise<void> {
+  await ifStillDue(server, read, (transaction, conversation) =>
+    save(
+      server,
+      transaction,
+      conversation,
+      { fields: { agentDueAt: null } },
+      { dialogue, failedTurns: 0 },
+    ),
+  );
+}
+
+/** The turn stays due, so the sweep tries again, until the third failure hands the chat over. */
+export async function commitFailure(server: Server, read: Conversation): Promise<void> {
+  // The location may be the very thing that cannot be read.
+  const location = await readLocation(server, read).catch(() => null);
+  await ifStillDue(server, read, (transaction, conversation, failedTurns) => {
+    if (failedTurns + 1 < FAILURES_BEFORE_HANDOVER) {
+      save(server, transaction, conversation, NO_CHANGE, { failedTurns: failedTurns + 1 });
+      return;
+    }
+    const notice = sayHandover(FAILURE, conversation.language, {
+      location,
+      now: server.now(),
+      isReachable: isReachable(conversation),
+    });
+    addMessage(server, transaction, conversation, {
+      author: 'agent',
+      body: notice,
+      isNotice: true,
+    });
+    save(
+      server,
+      transaction,
+      conversation,
+      handOver(conversation, FAILURE.reason, FAILURE.priority),
+      { failedTurns: 0 },
+    );
+  });
+}

@@ -1,0 +1,67 @@
+// What the agent reads from the database. Notes are never among it.
+import type { Query } from 'firebase-admin/firestore';
+
+import type { Location } from '../../../domain/company';
+import { chatKeyOf, type Conversation } from '../../../domain/conversation';
+import { parseDocument } from '../../../domain/fields';
+import { addDays } from '../../../domain/localTime';
+import { inThreadOrder, messageSchema, type Message } from '../../../domain/message';
+import { paths } from '../../../domain/paths';
+import { readAgentFacts, readLocation, readTenant } from '../company';
+import { freeSlotsOn } from '../outcomes/slots';
+import type { Server } from '../server';
+import type { Setting } from './dialogue';
+
+const THREAD_MESSAGES = 12;
+const MOST_UNANSWERED = 30;
+const DIARY_DAYS = 30;
+
+export async function readSetting(server: Server, conversation: Conversation): Promise<Setting> {
+  const [tenant, location, facts] = await Promise.all([
+    readTenant(server, conversation.tenantId),
+    readLocation(server, conversation),
+    readAgentFacts(server, conversation.tenantId),
+  ]);
+  return { tenant, location, facts, now: server.now() };
+}
+
+/** Oldest first. */
+export async function readEndOfThread(
+  server: Server,
+  conversation: Conversation,
+): Promise<Message[]> {
+  const latest = messagesOf(server, conversation).orderBy('sentAt', 'desc').limit(THREAD_MESSAGES);
+  return inThreadOrder(await readMessages(latest));
+}
+
+/** The customer's messages that nobody has dealt with, in order of arrival. */
+export async function readArrivals(server: Server, conversation: Conversation): Promise<Message[]> {
+  const latest = messagesOf(server, conversation)
+    .where('arrival', '>', conversation.handledArrivals)
+    .orderBy('arrival', 'desc')
+    .limit(MOST_UNANSWERED);
+  return (await readMessages(latest)).reverse();
+}
+
+function messagesOf(server: Server, conversation: Conversation): Query {
+  return server.db.collection(paths.messages(chatKeyOf(conversation)));
+}
+
+async function readMessages(query: Query): Promise<Message[]> {
+  const { docs } = await query.get();
+  return docs.map((doc) => parseDocument(messageSchema, doc));
+}
+
+/** Two days with room, so that "4pm" said at five finds tomorrow's. */
+export async function readFreeSlots(
+  server: Server,
+  location: Location,
+  from: string,
+): Promise<Date[]> {
+  const days: Date[][] = [];
+  for (let offset = 0; offset < DIARY_DAYS && days.length < 2; offset += 1) {
+    const slots = await freeSlotsOn(server, location, addDays(from, offset));
+    if (slots.length > 0) days.push(slots);
+  }
+  return days.flat();
+}

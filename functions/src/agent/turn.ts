@@ -1,0 +1,83 @@
+// The agent's turn: read the chat, respond outside any transaction, then commit it all or nothing.
+import { error as logError } from 'firebase-functions/logger';
+
+import { conversationSchema, type Conversation } from '../../../domain/conversation';
+import { parseDocument } from '../../../domain/fields';
+import { paths, type ChatKey } from '../../../domain/paths';
+import { readCustomer } from '../conversations/customer';
+import type { Server } from '../server';
+import { commitFailure, commitResponse, commitSilence, isAgentDue, isReachable } from './commit';
+import type { Situation } from './decide/decision';
+import { dialogueSchema, type Dialogue } from './dialogue';
+import { readArrivals, readEndOfThread, readFreeSlots, readSetting } from './reads';
+import { respond, type Helpers } from './respond';
+import { resume } from './resume';
+
+/** A dialogue that an older release stored in another shape starts afresh. */
+const storedDialogueSchema = dialogueSchema.catch(() => dialogueSchema.parse({}));
+
+/** Does nothing unless the agent owes a turn, so it is safe to call twice or side by side. */
+export async function takeAgentTurn(server: Server, chat: ChatKey): Promise<void> {
+  const snapshot = await server.db.doc(paths.conversation(chat)).get();
+  if (!snapshot.exists) return;
+  const conversation = parseDocument(conversationSchema, snapshot);
+  if (!isAgentDue(conversation)) return;
+
+  try {
+    await answer(server, chat, conversation, storedDialogueSchema.parse(snapshot.get('dialogue')));
+  } catch (error) {
+    logError('The agent failed a turn.', chat, error);
+    await commitFailure(server, conversation);
+  }
+}
+
+async function answer(
+  server: Server,
+  chat: ChatKey,
+  conversation: Conversation,
+  stored: Dialogue,
+): Promise<void> {
+  const [setting, thread, arrived, customer] = await Promise.all([
+    readSetting(server, conversation),
+    readEndOfThread(server, conversation),
+    readArrivals(server, conversation),
+    readCustomer(server, chat),
+  ]);
+  const { dialogue, unanswered, wasHandedBack, owesReply } = resume(
+    stored,
+    conversation,
+    thread,
+    arrived,
+    setting.now,
+  );
+  if (!owesReply) return commitSilence(server, conversation, dialogue);
+
+  const isOnWhatsApp = conversation.channel === 'whatsapp';
+  const situation: Situation = {
+    ...setting,
+    chatLanguage: conversation.language,
+    customerName: conversation.customerName,
+    isReachable: isReachable(conversation),
+    needsConsent:
+      isOnWhatsApp && setting.tenant.paidFeatures.reactivation && customer.marketing === 'unknown',
+    wasHandedBack,
+    isSlotLost: false,
+  };
+  const heard = {
+    chat,
+    messages: unanswered,
+    prompt: thread.findLast(({ author }) => author === 'agent') ?? null,
+  };
+  const helpers: Helpers = {
+    model: server.model,
+    freeSlotsFrom: (date) => readFreeSlots(server, setting.location, date),
+  };
+
+  const response = await respond(heard, dialogue, situation, helpers);
+  if (
+    (await commitResponse(server, conversation, setting.location, response)) === 'slot_unavailable'
+  ) {
+    const otherTimes = await respond(heard, dialogue, { ...situation, isSlotLost: true }, helpers);
+    await commitResponse(server, conversation, setting.location, otherTimes);
+  }
+}

@@ -1,0 +1,57 @@
+// The little grammar that the built-in understanding knows. All of it is in folded spelling.
+
+/** Applied in order. Each adds a barer form of a word, as وللسيارات leads to سياره. */
+export const AFFIXES: [affix: RegExp, replacement: string][] = [
+  [/^[وف](?=..)/, ''],
+  [/^لل/, 'ال'],
+  [/^[عه](?=ال..)|^[بل](?=...)/, ''],
+  [/^ال(?=..)/, ''],
+  [/(?<=..)ت(ي|ك|كم|كن|نا|ها|ه)$/, 'ه'],
+  [/(?<=...)ات(ي|ك|كم|كن)?$/, 'ه'],
+  [/(?<=...)(ي|ك|كم|كن|كو|نا|ها|هم|ه|ني|لي|ا)$/, ''],
+  [/(?<=[a-z]{3})s$/, ''],
+];
+
+/** They only look as if they carried an affix: الاحد is Sunday, while احد is "someone". */
+export const WHOLE_WORDS = `الاحد, واحد, وحده, الاثنين, الاتنين, الاربع, الاربعا, التلات, الثلاثا, الحد,
+  الفين, الف, فين, وين, وقف, وقت, فلوس, ولا, بكم, بكره, بعدين, بدون, بنت, لسه, والله, فيه, فيها,
+  الجمعه, الخميس, العربيه, مساعده, حاليا, ممشي, ماشيه, عادي, ثانيه, ثاني, عطله, لبنان, بصراحه, breaks`;
+
+/** They deny what follows: "no accidents", "مو باترول". */
+export const DENIALS = `no, not, never, without, zero, dont, doesnt, didnt, isnt, wasnt, hasnt, havent,
+  cant do, cant make, cant come, instead of, rather than, mesh, mish, msh, mu,
+  ما, مو, مب, موب, مش, ليس, ليست, بدون, بلا, دون, من غير, ولا, مافي, مافيها, مفيش, مفيهاش, خاليه من,
+  خالي من, لا اريد, لا يوجد, مابي, مابغى, مابدي, ما اقدر, بدل, بدال, بلاش`;
+
+/** They may stand between a denial and what it denies: "never had an accident". */
+export const DENIAL_BRIDGES = `a, an, any, the, had, have, been, in, on, want, need, to, for, it, major,
+  interested, looking, quite, really,
+  ابي, ابغي, ابغا, ابا, اريد, بدي, عايز, عاوز, محتاج, احتاج, فيها, فيه, عليها, اي, عندي, يوم, صار, لها`;
+
+/** They say nothing about the subject of a sentence. */
+export const FILLER_WORDS = `i, im, id, ive, ill, me, my, we, our, you, u, your, ur, it, its, this, that, thats,
+  there, they, a, an, the, is, are, am, was, be, been, do, does, did, can, could, would, will,
+  should, have, has, had, to, of, for, in, on, at, with, from, about, and, or, but, so, if, as, by,
+  any, some, just, also, too, very, please, pls, plz, kindly, want, wanna, need, like, get, got,
+  know, tell, what, whats, which, how, hi, hello, hey, thanks, thank, ok, okay, sir, dear, bro, car,
+  cars, vehicle, new, come, comes, offer, provide, well, oh, um,
+  انا, احنا, انت, انتم, انتو, هو, هي, هذا, هذي, هذه, ده, دي, هاد, هاي, في, فيه, من, الي, علي, عن, مع,
+  و, او, ال, ب, ل, لي, لك, لكم, هل, ما, ماهي, ماهو, شو, وش, ايش, شنو, ايه, ان, اذا, لو, يا, بس, اللي,
+  ابي, ابغي, ابغا, ابا, اريد, اود, ارغب, بدي, عايز, عاوز, عايزه, ودي, حاب, حابب, محتاج, احتاج, بغيت,
+  ممكن, اقدر, يمكن, يمكنني, سمحت, سمحتوا, فضلك, رجاء, ارجو, عندي, عندك, عندكم, عندكو, لديكم, يوجد,
+  اعرف, اخوي, اخي, طيب, مرحبا, هلا, السلام, عليكم, شكرا, سياره, السياره, سيارتي, سيارات, السيارات,
+  جديد, جديده, الجديد, الجديده, حق, مال, توفرون, تقدمون,
+  ana, el, al, 3ayez, 3awez, 3ayza, abi, abgha, baddi, badi, bdi, momken, law, sama7t, fi, 3andi`;
+
+/** Real words that lie one slip from a keyword. */
+export const NOT_TYPOS = `manage, managed, crush, crushed, clash, cashed, stick, stack, struck, smoker, flame,
+  frame, frames, burnt, broker, brave, brand, prize, pride, prime, share, house, yours, least, leave,
+  leaving, traded, track, stuff, stiff, speed, spear, steak, react, teach, contract, content, collect,
+  stopper, shopped, stalked, started, stated, staring, waiting, writing, walking, taking, telling,
+  sending, setting, tower, towel, world, worry, worse, valve, valid, quite, quiet, moved, found,
+  sound, round, later, water, ready, compliant, record, recover, operate, operation, financial, deserve,
+  dessert, injector, insured, flipper, burned, bought, thought, though, through, think, thing, things`;
+
+/** Arabic in Latin letters, besides the words of the Arabizi examples. */
+export const ARABIZI_WORDS = `ana, esmi, ismi, bokra, bukra, bacher, enaharda, momken, mumkin, abgha, badi,
+  bekam, bkam, shukran, marhaba, ahlan, aywa, tamam, siyana, ahjez, lel, lal, bel, wala, eih, kifak`;

@@ -1,0 +1,84 @@
+// All that the word tables find in one message. Each step takes its words out of the next one's way.
+import { localDate } from '../../../../domain/localTime';
+import { wasAsked, type Expectation, type Setting } from '../dialogue';
+import { known, type NamedCar, type Stated } from '../reading';
+import { findCars, namedCars } from './cars';
+import { CUES } from './data/cues';
+import { DENIABLE, type Cue } from './data/rules';
+import { SERVICE_WORDS } from './data/services';
+import { findDate } from './dates';
+import { findFigures } from './numbers';
+import {
+  findPhrases,
+  isDenied,
+  phraseTable,
+  sharedPhraseTable,
+  without,
+  type Match,
+} from './phrases';
+import { withTyposMended } from './spelling';
+import { findDayPart, findTimes } from './times';
+import { toWords, type Word } from './words';
+
+export interface Findings {
+  words: Word[];
+  /** The words with the names of cars blanked out. */
+  prose: Word[];
+  /** The words with cars, times, cues and workshop work blanked out. */
+  unexplained: Word[];
+  cues: Match<Cue>[];
+  cars: NamedCar[];
+  stated: Stated;
+}
+
+const YEAR = /^(19|20)\d\d$/;
+
+/** "Customer service" and "service centre" ask for no work. */
+const CUES_THAT_HIDE_WORK: Cue[] = ['human', 'complaint', 'workshop', 'detail', 'thanks'];
+
+const cueWords = sharedPhraseTable(CUES);
+const serviceWords = phraseTable(SERVICE_WORDS);
+
+export function findingsIn(
+  text: string,
+  expectation: Expectation,
+  { facts, location, now }: Setting,
+): Findings {
+  const today = localDate(now, location.timeZone);
+  const words = withTyposMended(toWords(text));
+  const isMeant = (match: Match<unknown>): boolean => !isDenied(words, match);
+
+  const isCarLikely =
+    wasAsked(expectation, 'ownCar', 'wantedCar') || words.some((word) => YEAR.test(word.text));
+  const cars = findCars(words, facts.models, isCarLikely);
+  const prose = without(words, cars);
+
+  const isTimeLikely =
+    expectation.jobs[0] === 'appointment' && wasAsked(expectation, 'slot', 'confirm', 'change');
+  const times = findTimes(prose, isTimeLikely);
+  const timeless = without(prose, times);
+
+  const cues = findPhrases(cueWords, prose).flatMap((match) =>
+    match.meaning.map((meaning) => ({ ...match, meaning })),
+  );
+  const hidingWork = cues.filter((cue) => CUES_THAT_HIDE_WORK.includes(cue.meaning));
+  const work = findPhrases(serviceWords, without(prose, hidingWork));
+  const wantedWork = work.filter(isMeant).map((match) => match.meaning);
+
+  return {
+    words,
+    prose,
+    unexplained: without(timeless, [...cues, ...work]),
+    cues: cues.filter((cue) => !DENIABLE.includes(cue.meaning) || isMeant(cue)),
+    cars: namedCars(words, cars),
+    stated: known({
+      ...findFigures(timeless, Number(today.slice(0, 4))),
+      date: findDate(timeless, today),
+      time: times.findLast(isMeant)?.meaning,
+      dayPart: findDayPart(prose),
+      serviceType: Object.keys(SERVICE_WORDS).find((type) =>
+        wantedWork.some((one) => one === type),
+      ),
+    }),
+  };
+}

@@ -44,7 +44,7 @@ export async function suggestReply(
   );
   const hasWritten = thread.some(({ staffId }) => staffId === caller.id);
   const fixed = draftReply(
-    { conversation, reading, outcomes, introduce: hasWritten ? null : caller.displayName },
+    { conversation, reading, outcomes, newcomer: hasWritten ? null : caller.displayName },
     setting,
     voiceOf(input.language ?? conversation.language, setting.location),
   );

@@ -1,6 +1,7 @@
 // Step three of a turn: words a decision as one message.
 import { agentNameIn } from '../../../../domain/company';
-import { MAX_BODY_LENGTH, type Message } from '../../../../domain/message';
+import { MAX_BODY_LENGTH } from '../../../../domain/limits';
+import type { Message } from '../../../../domain/message';
 import type { OutcomeDetails } from '../../../../domain/outcome';
 import { shorten } from '../../../../domain/text';
 import type { Decision, Remark, Situation } from '../decide/decision';

@@ -8,6 +8,7 @@ import type { Cue } from './data/rules';
 import { findingsIn, type Findings } from './findings';
 import { intentsOf } from './intents';
 import { findName } from './names';
+import { isPlainOptOut } from './optOut';
 import { findPhrases, phraseTable } from './phrases';
 import { asProperName, contentOf } from './words';
 
@@ -26,6 +27,7 @@ export function readText(message: string, expectation: Expectation, setting: Set
   const findings = findingsIn(withoutPhone, expectation, setting);
   const isInJob = expectation.jobs.length > 0;
   const intents = intentsOf(findings, isInJob);
+  if (isPlainOptOut(text)) intents.push('opt_out');
 
   const isQuestion = findings.cues.some((cue) => ASKING.includes(cue.meaning));
   const isPlainAnswer = !isQuestion && intents.every((intent) => PLEASANTRIES.includes(intent));

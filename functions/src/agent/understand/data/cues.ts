@@ -108,11 +108,6 @@ const CONVERSATION_CUES = {
 
   stop: 'stop, stop all, stop it, توقف, وقف, اوقف, ايقاف, وقفوا, اوقفوا, ستوب',
   unsubscribe: 'unsubscribe, opt out, optout, remove me, الغاء اشتراك, الغي اشتراك',
-  noMessages: `stop messaging, stop texting, stop sending, stop contacting, stop promotions,
-    stop messages, dont message me, do not message me, dont contact me, do not contact me,
-    dont text me, no more messages, take me off, remove my number, delete my number,
-    لا ترسلوا, لا ترسلون, لا ترسلو, لا تراسلوني, لا تراسلني, لا تطرشون, لا تبعتولي, متبعتوليش,
-    لا تتواصلوا, ايقاف رسائل, ايقاف عروض, وقفوا رسائل, اوقفوا رسائل, احذفوا رقمي, امسحوا رقمي`,
   messages: 'message, texts, marketing, spam, ads, رسائل, رسايل, مسجات, اعلانات, ازعاج',
 
   /** Phrases that hold a cue word and do not mean it. */

@@ -96,11 +96,6 @@ export const RULES: Rule[] = [
   },
   { intent: 'change_appointment', when: [['appointment', 'move']], unless: ['book'] },
 
-  {
-    intent: 'opt_out',
-    when: [['noMessages'], ['stop', 'alone'], ['unsubscribe', 'short']],
-    unless: ['car'],
-  },
   { intent: 'maybe_opt_out', when: [['unsubscribe'], ['messages', 'stop'], ['messages', 'fedUp']] },
 
   { intent: 'valuation', when: [['sell'], ['worth']] },

@@ -1,17 +1,19 @@
 // The development entry: the production functions and adapters, with the stand-ins' addresses.
 import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createServer } from '../../functions/src/settings';
 import { sweep } from '../../functions/src/sweep';
 import { DEV_SETTINGS } from '../settings';
+import { createPushStandIn } from '../standIns/push';
 
 // Otherwise Google's libraries probe the cloud's metadata address.
 process.env.METADATA_SERVER_DETECTION = 'none';
 
 initializeApp();
-const server = createServer(DEV_SETTINGS);
+const server = { ...createServer(DEV_SETTINGS), push: createPushStandIn(getFirestore()) };
 
 module.exports = {
   ...createFunctions(() => server),

@@ -18,3 +18,10 @@ export const DEV_SETTINGS = {
 
 /** The one access token that the WhatsApp stand-in accepts. */
 export const DEV_WHATSAPP_TOKEN = 'development-access-token';
+
+/** The same secrets in the form that a `Server` holds them. */
+export const DEV_SECRETS = {
+  hashKey: DEV_SETTINGS.hashKey,
+  whatsappAppSecret: DEV_SETTINGS.whatsapp.appSecret,
+  whatsappVerifyToken: DEV_SETTINGS.whatsapp.verifyToken,
+};

@@ -62,9 +62,8 @@ export function afterReplySent(
   // After a notice the inbox still shows what the customer asked.
   if (reply.isNotice) return NO_CHANGE;
 
-  const shown = arrivedSince
-    ? {}
-    : { preview: previewOf(reply), lastMessageAt: later(conversation.lastMessageAt, reply.sentAt) };
+  const isLatest = !arrivedSince && reply.sentAt >= conversation.lastMessageAt;
+  const shown = isLatest ? { preview: previewOf(reply), lastMessageAt: reply.sentAt } : {};
   const answeredArrivals = arrivedSince?.arrival ? arrivedSince.arrival - 1 : conversation.arrivals;
   const stillWaiting = arrivedSince !== null && conversation.waitingSince !== null;
   return {

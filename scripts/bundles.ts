@@ -27,7 +27,8 @@ export function serverBundles(
       platform: 'node',
       target: 'node20',
       tsconfig: 'tsconfig.node.json',
-      external: RUNTIME_PACKAGES,
+      // The voice note decoder names a 4 MB speech enhancer that we never switch on.
+      external: [...RUNTIME_PACKAGES, '@wasm-audio-decoders/opus-ml'],
     },
     {
       ...forBrowsers,

@@ -22,6 +22,8 @@ import { afterCustomerMessage, afterReplySent } from '../../domain/waiting';
 import { saveCustomer } from '../../functions/src/conversations/customer';
 import { addMessage, saveChange, type NewMessage } from '../../functions/src/conversations/store';
 import type { Server } from '../../functions/src/server';
+import { linkAddress } from '../../functions/src/whatsapp/identity';
+import { DEV_SECRETS } from '../settings';
 
 const STEP_MS = 20 * SECOND_MS;
 
@@ -63,6 +65,10 @@ export function storeChat(store: Store, script: ChatScript): Promise<Conversatio
     });
     const { id, ...fields } = conversation;
     saveChange(store, transaction, conversation, { fields });
+    if (phone && channel === 'whatsapp') {
+      const keyed = { db: store.db, secrets: DEV_SECRETS };
+      linkAddress(keyed, transaction, conversation, { phone, whatsappUserId: null });
+    }
 
     steps.forEach((step, index) => {
       const then = at(addMs(startedAt, index * STEP_MS));

@@ -11,6 +11,7 @@ import { runAll } from './runAll';
 import type { Server } from './server';
 import { countConversation } from './stats/dailyStats';
 import { updatePace } from './stats/pace';
+import { markReadOnTakeOver } from './whatsapp/readReceipts';
 
 /** Gives the agent its turn, or delivers what the agent or a colleague wrote. */
 export async function routeMessage(server: Server, chat: ChatKey, message: Message): Promise<void> {
@@ -33,6 +34,7 @@ export async function followMessage(
   await runAll([
     pushAboutMessage(server, conversation, message),
     copyAttachment(server, conversation, message),
+    markReadOnTakeOver(server, conversation, message),
     countConversation(server, conversation, message),
     updatePace(server, chat, message),
     markOutcomesContacted(server, chat, message),

@@ -12,6 +12,8 @@ const customerSchema = z.object({
   /** With `+` and the country code. */
   phone: orNull(z.string()),
   whatsappUserId: orNull(z.string()),
+  /** For the read receipt. It can embed a phone number. */
+  lastWhatsappMessageId: orNull(z.string()),
   lastWroteAt: orNull(instantSchema),
   marketing: z.enum(['unknown', 'opted_in', 'opted_out']).default('unknown'),
   marketingChangedAt: orNull(instantSchema),

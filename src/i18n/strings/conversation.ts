@@ -1,8 +1,7 @@
-import type { Strings } from '../catalogue';
+import type { Strings } from '../../../domain/strings/catalogue';
 
 export const conversation = {
   title: { en: 'Conversation', ar: 'المحادثة' },
-  unnamed: { en: 'Customer', ar: 'عميل' },
   gone: { en: 'This conversation no longer exists.', ar: 'هذه المحادثة لم تعد موجودة.' },
   notSaved: {
     en: 'This conversation is not saved on this phone. It will show when you are back online.',
@@ -11,13 +10,17 @@ export const conversation = {
   windowLeft: { en: '{{duration}} left', ar: 'باقي {{duration}}' },
 
   takeOver: { en: 'Take over', ar: 'استلام المحادثة' },
-  handBack: { en: 'Hand back', ar: 'إعادة للمساعد' },
+  handBack: { en: 'Hand back', ar: 'إعادة إلى {{agent}}' },
+  unsentFirst: {
+    en: 'Not handed back, because a message of yours has not gone out.',
+    ar: 'لم تتم الإعادة لأن إحدى رسائلك لم تُرسل بعد.',
+  },
   alreadyTaken: { en: 'Already taken by {{name}}', ar: 'سبق استلامها من {{name}}' },
 
   replyOwed: { en: 'Reply owed', ar: 'رد مستحق' },
   replyOwedSince: {
-    en: 'This chat closed with the customer still waiting, since {{time}}.',
-    ar: 'أُغلقت المحادثة والعميل ينتظر الرد منذ {{time}}.',
+    en: 'Waiting since {{time}}',
+    ar: 'بانتظار الرد منذ {{time}}',
   },
   dismiss: { en: 'Dismiss', ar: 'تجاهل' },
   dismissTitle: { en: 'Dismiss the owed reply?', ar: 'تجاهل الرد المستحق؟' },
@@ -59,11 +62,10 @@ export const conversation = {
     call: { en: 'Call', ar: 'اتصال' },
     recordOutcome: { en: 'Record an outcome', ar: 'تسجيل نتيجة' },
   },
-  assignTo: { en: 'Assign to', ar: 'إسناد إلى' },
   nobodyHere: { en: 'Nobody works at this location.', ar: 'لا يوجد موظفون في هذا الفرع.' },
   cannotDial: {
-    en: 'This device cannot call. The number {{phone}} is copied.',
-    ar: 'لا يمكن الاتصال من هذا الجهاز. تم نسخ الرقم {{phone}}.',
+    en: 'The call did not start. The number {{phone}} is copied.',
+    ar: 'لم يبدأ الاتصال. تم نسخ الرقم {{phone}}.',
   },
 
   refusal: {

@@ -1,4 +1,4 @@
-import type { Strings } from '../catalogue';
+import type { Strings } from '../../../domain/strings/catalogue';
 
 export const thread = {
   older: { en: 'Show earlier messages', ar: 'عرض الرسائل الأقدم' },
@@ -94,8 +94,8 @@ export const thread = {
   reaction: { en: 'The customer reacted with {{emoji}}', ar: 'تفاعل العميل بـ {{emoji}}' },
   earlierMessage: { en: 'An earlier message', ar: 'رسالة سابقة' },
   unsupported: {
-    en: 'WhatsApp does not pass on this kind of message ({{kind}}). Ask for it as text.',
-    ar: 'لا يمرّر واتساب هذا النوع من الرسائل ({{kind}}). اطلب إرساله نصاً.',
+    en: 'It came as “{{kind}}”. Ask for it as text.',
+    ar: 'نوعها «{{kind}}». اطلب إرسالها نصاً.',
   },
 
   kind: {
@@ -125,6 +125,7 @@ export const thread = {
   openMap: { en: 'Open the map', ar: 'فتح الخريطة' },
   play: { en: 'Play the voice note', ar: 'تشغيل الرسالة الصوتية' },
   pause: { en: 'Pause the voice note', ar: 'إيقاف الرسالة الصوتية مؤقتاً' },
+  fullPhoto: { en: 'The photo, full screen', ar: 'الصورة بملء الشاشة' },
   photoFailed: {
     en: 'The photo did not load. Tap to try again.',
     ar: 'تعذّر تحميل الصورة. اضغط للمحاولة.',

@@ -1,0 +1,51 @@
+// A customer's file: one to open, or a note on why it cannot be opened.
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_MEDIA_BYTES } from '../../domain/limits';
+import type { Attachment } from '../../domain/message';
+import { useOpener } from '../hooks/useOpener';
+import { useServices } from '../services';
+import { AttachmentLine } from './AttachmentLine';
+import type { IconName } from './Icon';
+
+interface Props {
+  attachment: Attachment;
+  path: string;
+}
+
+const ICONS: Record<Attachment['kind'], IconName> = {
+  image: 'image-outline',
+  sticker: 'happy-outline',
+  audio: 'mic-outline',
+  video: 'videocam-outline',
+  document: 'document-text-outline',
+};
+
+function wordSize(bytes: number, t: TFunction): string {
+  const kilobytes = Math.ceil(bytes / 1024);
+  if (kilobytes < 1024) return t('thread.kilobytes', { size: kilobytes });
+  return t('thread.megabytes', { size: Number((kilobytes / 1024).toFixed(1)) });
+}
+
+export function FileLine({ attachment, path }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { attachments } = useServices();
+  const { open, isOpening } = useOpener(() => attachments.openFile(path));
+  const { kind, state, fileName, bytes } = attachment;
+  const named = { icon: ICONS[kind], title: fileName || t(`thread.kind.${kind}`) };
+
+  if (state === 'ready') {
+    return (
+      <AttachmentLine
+        {...named}
+        detail={bytes ? wordSize(bytes, t) : null}
+        onPress={open}
+        busy={isOpening}
+      />
+    );
+  }
+  const note = t(`thread.file.${state}`, { limit: wordSize(MAX_MEDIA_BYTES, t) });
+  return <AttachmentLine {...named} detail={note} busy={state === 'copying'} />;
+}

@@ -1,0 +1,27 @@
+// Stands in for a whole screen whose document has not come, or no longer exists.
+import type { ReactElement } from 'react';
+
+import type { Live } from '../hooks/useLive';
+import { AwaitingData } from './AwaitingData';
+import { EmptyState } from './PageState';
+import { Screen } from './Screen';
+import { TopBar } from './TopBar';
+
+interface Props {
+  title: string;
+  goneMessage: string;
+  document: Live<unknown>;
+}
+
+export function MissingPage({ title, goneMessage, document }: Props): ReactElement {
+  return (
+    <Screen>
+      <TopBar title={title} />
+      {document.data === null ? (
+        <EmptyState icon="file-tray-outline" message={goneMessage} />
+      ) : (
+        <AwaitingData hasFailed={document.error !== null} onRetry={() => void document.refresh()} />
+      )}
+    </Screen>
+  );
+}

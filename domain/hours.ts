@@ -6,14 +6,16 @@ import { addDays, instantAt, localDate } from './localTime';
 
 export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
 
+export const MAX_SHIFTS = 4;
+
 const clockSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 /** A shift whose `closes` is not after its `opens` runs past midnight. */
-const shiftsSchema = z.array(z.object({ opens: clockSchema, closes: clockSchema })).max(4);
+const shiftsSchema = z.array(z.object({ opens: clockSchema, closes: clockSchema })).max(MAX_SHIFTS);
 export type Shift = z.infer<typeof shiftsSchema>[number];
 
 /** Replaces the weekly hours from one date to another, both included. No shifts means closed. */
-const exceptionSchema = z
+export const exceptionSchema = z
   .object({
     name: z.string().trim().min(1).max(60),
     from: z.iso.date(),
@@ -21,7 +23,7 @@ const exceptionSchema = z
     shifts: shiftsSchema,
   })
   .refine(({ from, to }) => from <= to, { path: ['to'] });
-type Exception = z.infer<typeof exceptionSchema>;
+export type Exception = z.infer<typeof exceptionSchema>;
 
 export const hoursSchema = z.object({
   weekly: z.record(z.enum(WEEKDAYS), shiftsSchema),

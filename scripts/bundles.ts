@@ -5,7 +5,7 @@ import { join } from 'node:path';
 /** The functions runtime must share these with our code, so they are installed and not bundled. */
 export const RUNTIME_PACKAGES = ['firebase-admin', 'firebase-functions'];
 
-const forBrowsers: BuildOptions = {
+export const forBrowsers: BuildOptions = {
   bundle: true,
   minify: true,
   charset: 'utf8',

@@ -13,7 +13,7 @@ const READY = /All emulators ready/;
 const FAILED_TO_LOAD = /Failed to load function definition/;
 
 /** The CLI's errors, and what our functions log. The rest stays in firebase-debug.log. */
-const WORTH_SHOWING = /Error|^\W*> /;
+const WORTH_SHOWING = /Error|^\W*> (?!.*"severity":"DEBUG")/;
 
 function writeConfig(host: string): void {
   const config = {

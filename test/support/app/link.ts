@@ -47,6 +47,13 @@ export async function openLink() {
       if (next === 'cut' || state !== 'open') dropConnections();
       state = next;
     },
+    /** Runs `action` with the link cut, so that nothing waits on it or slips through. */
+    async whileCut(action: () => Promise<unknown>) {
+      const before = state;
+      this.set('cut');
+      await action();
+      this.set(before);
+    },
     close() {
       dropConnections();
       servers.forEach((server) => server.close());

@@ -93,7 +93,7 @@ export async function aPhone({ language = 'en', services: replace }: PhoneFacts 
     running = null;
     await unmount();
     hideToast();
-    await deleteApp(services.backend.auth.app);
+    await link.whileCut(() => deleteApp(services.backend.auth.app));
   }
 
   function setOnline(isOnline: boolean) {
@@ -119,6 +119,7 @@ export async function aPhone({ language = 'en', services: replace }: PhoneFacts 
     },
     /** The phone believes that it is online, and nothing gets through. */
     loseSignal: () => link.set('silent'),
+    regainSignal: () => link.set('open'),
     /** Requests on open streams reach the server, and no answer comes back. */
     loseAnswers: () => link.set('oneWay'),
     leaveApp: () => setAppState('background'),

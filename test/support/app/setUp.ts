@@ -13,6 +13,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Offline tests cause problems on purpose, so the environment prints only a failed test's.
+jest.mock('../../../src/reportProblem', () => ({
+  reportProblem: (doing: string, error: unknown) => globalThis.problems.push(`${doing}: ${error}`),
+}));
+
 // An icon is a letter of a font, which would otherwise count as part of its button's name.
 jest.mock('@expo/vector-icons/Ionicons', () => {
   const { createElement } = jest.requireActual('react');

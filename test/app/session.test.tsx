@@ -1,0 +1,139 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { HOUR_MS, SECOND_MS } from '../../domain/durations';
+import { signOut } from '../support/app/account';
+import { tap } from '../support/app/gestures';
+import { openChat, openInbox } from '../support/app/inbox';
+import { launchApp } from '../support/app/phone';
+import { routePushes } from '../support/app/pushRoute';
+import { controlClock, passTime } from '../support/app/system';
+import { aLiveCompany, live } from '../support/liveCompany';
+
+const SESSION_ENDED = /Your session has ended/;
+
+async function atTheInbox() {
+  const company = await aLiveCompany();
+  const chat = await company.addChatHeldBy(company.sara);
+  const phone = await launchApp(company.sara);
+  await openInbox();
+  await screen.findByText('Nadia Karim');
+  return { company, sara: company.sara, chat, phone };
+}
+
+describe('after a restart', () => {
+  it('is still signed in, and live', async () => {
+    const { company, sara, phone } = await atTheInbox();
+
+    await phone.restart();
+    await company.changeUser(sara, { status: 'away' });
+
+    expect(await screen.findByRole('button', { name: 'Away' })).toBeOnTheScreen();
+  });
+
+  it('shows the saved inbox without a word from the server', async () => {
+    const { phone } = await atTheInbox();
+    await phone.kill();
+    phone.loseSignal();
+
+    await phone.launch();
+    await openInbox();
+
+    expect(screen.getByText('Nadia Karim')).toBeOnTheScreen();
+  });
+
+  it('says that it is offline on a network that reaches nothing', async () => {
+    const { phone } = await atTheInbox();
+    await phone.kill();
+    phone.loseSignal();
+    controlClock();
+
+    await phone.launch();
+    await passTime(10 * SECOND_MS);
+
+    expect(screen.getByText('Offline, showing last sync')).toBeOnTheScreen();
+  });
+
+  it('outlasts a token that runs out while offline', async () => {
+    const { company, sara, phone } = await atTheInbox();
+    await phone.goOffline();
+    await phone.kill();
+    controlClock();
+    jest.setSystemTime(Date.now() + 2 * HOUR_MS);
+
+    await phone.launch();
+    await company.changeUser(sara, { status: 'away' });
+    await phone.goOnline();
+
+    expect(await screen.findByRole('button', { name: 'Away' })).toBeOnTheScreen();
+  });
+});
+
+it('keeps tokens in secure storage alone', async () => {
+  const { phone } = await atTheInbox();
+
+  expect([...phone.keychain.items.values()].join('')).toContain('refreshToken');
+  expect([...phone.storage.items.values()].join('')).not.toContain('refreshToken');
+});
+
+describe('expiry', () => {
+  it('leads to Sign-in when the user is deactivated', async () => {
+    const { company, sara } = await atTheInbox();
+
+    await company.changeUser(sara, { active: false });
+
+    expect(await screen.findByText(SESSION_ENDED)).toBeOnTheScreen();
+  });
+
+  it('leads to Sign-in when the account was disabled while the app was closed', async () => {
+    const { sara, phone } = await atTheInbox();
+    await phone.kill();
+
+    await live.auth.updateUser(sara.id, { disabled: true });
+    await phone.launch();
+
+    expect(await screen.findByText(SESSION_ENDED)).toBeOnTheScreen();
+  });
+
+  it('leads to Sign-in when the token cannot be renewed on return', async () => {
+    controlClock();
+    const { sara, phone } = await atTheInbox();
+    await phone.leaveApp();
+
+    await live.auth.deleteUser(sara.id);
+    jest.setSystemTime(Date.now() + 2 * HOUR_MS);
+    await phone.returnToApp();
+
+    expect(await screen.findByText(SESSION_ENDED)).toBeOnTheScreen();
+  });
+
+  it("removes the saved copies of customers' chats", async () => {
+    const { company, sara, phone } = await atTheInbox();
+
+    await company.changeUser(sara, { active: false });
+    await screen.findByText(SESSION_ENDED);
+
+    expect([...phone.storage.items.values()].join('')).not.toContain('Nadia');
+  });
+});
+
+describe('signing out', () => {
+  it('leaves nothing on the phone', async () => {
+    const { phone } = await atTheInbox();
+
+    await signOut();
+
+    await waitFor(() => expect([...phone.storage.items, ...phone.keychain.items]).toEqual([]));
+  });
+
+  it('waits for a connection, as pushes could not be stopped without one', async () => {
+    const { sara, phone } = await atTheInbox();
+    await routePushes(sara, phone);
+    await phone.goOffline();
+
+    await tap('Settings');
+    await tap('Sign out');
+    await tap('Sign out');
+
+    expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  });
+});

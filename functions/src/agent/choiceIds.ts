@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { SERVICE_TYPES } from '../../../domain/outcome';
 import { questionSchema } from './dialogue';
-import { aReading, INTENTS, type Reading } from './reading';
+import { readingOf, INTENTS, type Reading } from './reading';
 
 const meaningSchema = z
   .strictObject({
@@ -28,5 +28,5 @@ export function readChoiceId(choiceId: string): Reading | null {
   const meaning = meaningSchema.safeParse(Object.fromEntries(new URLSearchParams(choiceId)));
   if (!meaning.success) return null;
   const { intent, ...stated } = meaning.data;
-  return aReading({ intents: intent ? [intent] : [], stated });
+  return readingOf({ intents: intent ? [intent] : [], stated });
 }

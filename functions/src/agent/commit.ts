@@ -107,10 +107,12 @@ export function commitResponse(
     const { fields, event } = handover
       ? handOver(conversation, handover.reason, handover.priority)
       : NO_CHANGE;
+    // A message that went straight to the team is still open if they hand the chat back.
+    const isLeftOpen = handover?.reason === 'straight_to_team';
     const answered = {
       language: reply.language,
       brief: briefsOf(dialogue),
-      handledArrivals: conversation.arrivals,
+      handledArrivals: isLeftOpen ? conversation.handledArrivals : conversation.arrivals,
       agentDueAt: null,
     };
     save(

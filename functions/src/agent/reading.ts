@@ -81,7 +81,7 @@ export interface Reading {
   photos: string[];
 }
 
-export function aReading(parts: Partial<Reading> = {}): Reading {
+export function readingOf(parts: Partial<Reading> = {}): Reading {
   return { intents: [], cars: [], stated: {}, photos: [], ...parts };
 }
 

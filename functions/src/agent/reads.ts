@@ -4,7 +4,7 @@ import type { Query } from 'firebase-admin/firestore';
 import type { Location } from '../../../domain/company';
 import { chatKeyOf, type Conversation } from '../../../domain/conversation';
 import { parseDocument } from '../../../domain/fields';
-import { addDays } from '../../../domain/localTime';
+import { addDays, localDate } from '../../../domain/localTime';
 import { inThreadOrder, messageSchema, type Message } from '../../../domain/message';
 import { paths } from '../../../domain/paths';
 import { readAgentFacts, readLocation, readTenant } from '../company';
@@ -52,7 +52,10 @@ async function readMessages(query: Query): Promise<Message[]> {
   return docs.map((doc) => parseDocument(messageSchema, doc));
 }
 
-/** Two days with room, so that "4pm" said at five finds tomorrow's. */
+/**
+ * Two days with room, so that "4pm" said at five finds tomorrow's.
+ * A late shift's slots after midnight are left out: no customer would call them by their date.
+ */
 export async function readFreeSlots(
   server: Server,
   location: Location,
@@ -60,7 +63,9 @@ export async function readFreeSlots(
 ): Promise<Date[]> {
   const days: Date[][] = [];
   for (let offset = 0; offset < DIARY_DAYS && days.length < 2; offset += 1) {
-    const slots = await freeSlotsOn(server, location, addDays(from, offset));
+    const date = addDays(from, offset);
+    const free = await freeSlotsOn(server, location, date);
+    const slots = free.filter((slot) => localDate(slot, location.timeZone) === date);
     if (slots.length > 0) days.push(slots);
   }
   return days.flat();

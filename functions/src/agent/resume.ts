@@ -32,12 +32,14 @@ export function resume(
     !stored.updatedAt ||
     now.getTime() - stored.updatedAt.getTime() > CLOSE_AFTER_MS;
   const current = isStale ? freshDialogue(stored, conversation) : stored;
-  // The colleague may have finished or changed the job, so only its details are kept.
+  // A colleague who wrote may have finished or changed the job, so only its details are kept.
+  const lastReply = thread.findLast(({ author }) => author === 'agent' || author === 'staff');
+  const jobs = lastReply?.author === 'agent' ? current.jobs : [];
   const dialogue: Dialogue = handBack
     ? {
         ...current,
         stage: 'back',
-        jobs: [],
+        jobs,
         asked: null,
         misses: 0,
         language: conversation.language,

@@ -1,9 +1,12 @@
 // The second half of deciding: the question that the reply ends with.
-import { localDate, localTime } from '../../../../domain/localTime';
+import { addDays, localDate, localTime } from '../../../../domain/localTime';
 import type { Dialogue, Question } from '../dialogue';
 import { withDetails, withRemark, type Decision, type Situation } from './decision';
 import { FORGOTTEN_TO_REDO, nextQuestionOf } from './jobs';
 import { matchWish } from './slots';
+
+/** A date that has just passed reads as next year's, and must not be booked as that. */
+const FURTHEST_BOOKING_DAYS = 180;
 
 /** The date from which `askNext` needs the free slots, or null when it needs none. */
 export function diaryDateFor(
@@ -14,7 +17,7 @@ export function diaryDateFor(
   const isReady = make !== null && serviceType !== null && (date ?? time ?? dayPart) !== null;
   if (handover || dialogue.jobs[0] !== 'appointment' || !isReady) return null;
   const today = localDate(now, location.timeZone);
-  return date && date > today ? date : today;
+  return date && date > today && date <= addDays(today, FURTHEST_BOOKING_DAYS) ? date : today;
 }
 
 /** `freeSlots` is null when `diaryDateFor` asked for none. */

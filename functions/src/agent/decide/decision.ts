@@ -33,6 +33,7 @@ export type Remark =
   | 'notInFacts'
   | 'notListed'
   | 'teamValues'
+  | 'teamAdvises'
   | 'noWorkshop'
   | 'noRoom'
   | 'dayUnavailable'

@@ -46,6 +46,9 @@ export function inContext(reading: Reading, dialogue: Dialogue, setting: Setting
     !means(reading, 'other_question');
   if (dialogue.asked === 'nextStep' && namesOnlyCar) intents.add('price');
 
+  // "Call me on 050…" answers the question for a number.
+  if (dialogue.asked === 'phone' && means(reading, 'gave_phone')) intents.delete('person');
+
   const isTradeIn =
     means(reading, 'valuation') && reading.cars.some((car) => car.whose === 'wanted');
   if (isTradeIn) intents.add('purchase');
@@ -65,6 +68,6 @@ function altersBooking(reading: Reading, { stored }: Dialogue, { location }: Set
   const isOtherTime =
     (date !== undefined && date !== localDate(startsAt, location.timeZone)) ||
     (time !== undefined && time !== localTime(startsAt, location.timeZone));
-  const isNewBooking = means(reading, 'service') && !means(reading, 'change');
-  return means(reading, 'cancel') || redo !== undefined || (isOtherTime && !isNewBooking);
+  const isOtherSubject = means(reading, 'service', 'thanks') && !means(reading, 'change');
+  return means(reading, 'cancel') || redo !== undefined || (isOtherTime && !isOtherSubject);
 }

@@ -2,8 +2,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { outcomeDetailsSchema, type Brief, type OutcomeDetails } from '../../../../domain/outcome';
+import { shorten } from '../../../../domain/text';
 import type { Details, Dialogue, Job, Question } from '../dialogue';
 import { known, means, type Intent, type Reading } from '../reading';
+
+/** Well within what an outcome's fields can hold. */
+export const LONGEST_NAME = 60;
 
 /** When one message asks for several, they are done in this order. */
 const STARTED_BY: [Job, Intent[]][] = [
@@ -55,7 +59,7 @@ export function nextQuestionOf(
 }
 
 export function carName(...parts: (string | number | null | undefined)[]): string | null {
-  return parts.filter(Boolean).join(' ') || null;
+  return shorten(parts.filter(Boolean).join(' '), LONGEST_NAME) || null;
 }
 
 /** As much of a job's outcome as is known so far. */

@@ -1,8 +1,8 @@
 // Files what a customer volunteered under the details of the jobs, whatever was asked.
 import { leadFieldsSchema, valuationFieldsSchema } from '../../../../domain/outcome';
 import { wasAsked, type Details, type Dialogue } from '../dialogue';
-import { known, means, type NamedCar, type Reading } from '../reading';
-import { jobsAskedFor } from './jobs';
+import { known, means, type Car, type NamedCar, type Reading } from '../reading';
+import { FORGOTTEN_TO_REDO, jobsAskedFor } from './jobs';
 
 const MOST_PHOTOS = 20;
 
@@ -28,64 +28,57 @@ function interestIn(reading: Reading, { jobs, details }: Dialogue): string | nul
 function learnCars(reading: Reading, dialogue: Dialogue): Partial<Details> {
   const { jobs, details } = dialogue;
   const isShopping = jobs[0] === 'lead' || means(reading, 'price', 'models', 'discount', 'finance');
-  const lastCar = (whose: NamedCar['whose']): NamedCar | undefined =>
-    reading.cars.findLast((car) => (car.whose ?? (isShopping ? 'wanted' : 'own')) === whose);
-  const own = lastCar('own');
-  const wanted = lastCar('wanted');
-  const learned: Partial<Details> = {};
-
-  if (wanted) Object.assign(learned, { wantedMake: wanted.make, wantedModel: wanted.model });
-  // "The Nissan" after "Nissan Patrol" is the same car.
-  if (own && (own.model !== null || own.make !== details.make)) {
-    const isSecondCar =
-      details.model !== null && own.model !== details.model && jobsAskedFor(reading).length > 0;
-    Object.assign(
-      learned,
-      { make: own.make, model: own.model },
-      isSecondCar ? { year: null, mileage: null } : {},
-    );
-  }
-  if (reading.stated.year && (own ?? !isShopping)) learned.year = reading.stated.year;
 
   // A car that was named with no purpose turns out to be one that they want.
   if (wasAsked(dialogue, 'purpose') && isShopping && reading.cars.length === 0) {
-    return {
-      wantedMake: details.make,
-      wantedModel: details.model,
-      make: null,
-      model: null,
-      year: null,
-    };
+    return { ...FORGOTTEN_TO_REDO.ownCar, wantedMake: details.make, wantedModel: details.model };
   }
-  return learned;
+
+  const lastCar = (whose: NamedCar['whose']): Car | undefined =>
+    reading.cars.findLast((car) => (car.whose ?? (isShopping ? 'wanted' : 'own')) === whose);
+  const own = lastCar('own');
+  const wanted = lastCar('wanted');
+  return {
+    ...(wanted?.make ? { wantedMake: wanted.make, wantedModel: wanted.model } : {}),
+    ...(own ? learnOwnCar(own, reading, details) : {}),
+    ...((own ?? !isShopping) ? known({ year: reading.stated.year }) : {}),
+  };
+}
+
+function learnOwnCar({ make, model }: Car, reading: Reading, details: Details): Partial<Details> {
+  if (!make) return details.make && !details.model ? { model } : {};
+  // "The Nissan" after "Nissan Patrol" is the same car.
+  if (!model && make === details.make) return {};
+  // A correction keeps the year. Another car for another job does not.
+  const isSecondCar =
+    details.model !== null && model !== details.model && jobsAskedFor(reading).length > 0;
+  return isSecondCar ? { make, model, year: null, mileage: null } : { make, model };
 }
 
 /** A figure that no outcome could hold is left out, so it is asked for again. */
 function learnAmounts({ stated }: Reading, dialogue: Dialogue): Partial<Details> {
   const [job] = dialogue.jobs;
-  const isBudget = job === 'lead';
-  const isMileage = job === 'valuation' && !wasAsked(dialogue, 'year', 'phone');
+  const amount = wasAsked(dialogue, 'year', 'phone') ? undefined : stated.amount;
+  const budget = stated.budget ?? (job === 'lead' ? amount : undefined);
+  const mileage = stated.mileage ?? (job === 'valuation' ? amount : undefined);
   return known({
-    budget: leadFieldsSchema.shape.budget.safeParse(
-      stated.budget ?? (isBudget && !wasAsked(dialogue, 'phone') ? stated.amount : null),
-    ).data,
-    mileage: valuationFieldsSchema.shape.mileage.safeParse(
-      stated.mileage ?? (isMileage ? stated.amount : null),
-    ).data,
+    budget: leadFieldsSchema.shape.budget.safeParse(budget).data,
+    mileage: valuationFieldsSchema.shape.mileage.safeParse(mileage).data,
   });
 }
 
-function learnVisit(reading: Reading, dialogue: Dialogue): Partial<Details> {
+function learnVisit(reading: Reading, { details }: Dialogue): Partial<Details> {
   const { serviceType, date, time, dayPart } = reading.stated;
   // "Are you open on Friday?" and "how much are brakes?" ask; they choose nothing.
   if (means(reading, 'hours', 'other_question') && !means(reading, 'service')) return {};
 
-  // "Book the service for Sunday" does not turn an oil change into a routine service.
+  // "Yes, book the service now" changes neither an oil change nor its time.
+  const agrees = means(reading, 'confirm');
   const isMereMention =
     serviceType === 'routine' &&
-    dialogue.details.serviceType !== null &&
-    (date ?? time) !== undefined;
-  const visit: Partial<Details> = known({ serviceType: isMereMention ? null : serviceType, date });
-  if (time ?? dayPart) Object.assign(visit, { time: time ?? null, dayPart: dayPart ?? null });
-  return visit;
+    details.serviceType !== null &&
+    (agrees || (date ?? time) !== undefined);
+  const visit = known({ serviceType: isMereMention ? null : serviceType, date });
+  if (time) return { ...visit, time, dayPart: null };
+  return dayPart && !agrees ? { ...visit, time: null, dayPart } : visit;
 }

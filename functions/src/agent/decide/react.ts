@@ -1,13 +1,21 @@
 // The first half of deciding: what the customer's words change, answer, store or hand over.
 import { isDeepStrictEqual } from 'node:util';
 
+import { shorten } from '../../../../domain/text';
 import { wasAsked, type Dialogue, type Job } from '../dialogue';
 import { means, type Reading } from '../reading';
 import { withDetails, withDialogue, withRemark, type Decision, type Situation } from './decision';
 import { factsAskedFor, isBeyondFacts, listedModels } from './facts';
 import { handoverFor } from './handover';
 import { inContext } from './inContext';
-import { FORGOTTEN_AFTER, FORGOTTEN_TO_REDO, isCorrected, jobsAskedFor, outcomeOf } from './jobs';
+import {
+  FORGOTTEN_AFTER,
+  FORGOTTEN_TO_REDO,
+  isCorrected,
+  jobsAskedFor,
+  LONGEST_NAME,
+  outcomeOf,
+} from './jobs';
 import { learn } from './learn';
 
 const MISSES_BEFORE_HANDOVER = 2;
@@ -34,6 +42,7 @@ export function react(before: Dialogue, heard: Reading, situation: Situation): D
   decision = answerQuestions(decision, reading, situation);
 
   const handover = handoverFor(reading, before, situation);
+  if (handover?.reason === 'straight_to_team') return { ...decision, facts: [], handover };
   if (handover) return { ...decision, handover };
   return isDeepStrictEqual(decision, untouched)
     ? reactToNothingNew(decision, before, reading, situation)
@@ -79,7 +88,7 @@ function steerJobs(
     !decision.dialogue.details.name &&
     /\p{L}{2}/u.test(customerName)
   ) {
-    decision = withDetails(decision, { name: customerName });
+    decision = withDetails(decision, { name: shorten(customerName, LONGEST_NAME) });
   }
   return withDialogue(decision, { jobs: [...new Set([...wanted, ...decision.dialogue.jobs])] });
 }
@@ -96,6 +105,9 @@ function noteDetails(decision: Decision, reading: Reading, { facts }: Situation)
   if (isUnlisted && !means(reading, 'price', 'models'))
     decision = withRemark(decision, 'notListed');
 
+  if (wasAsked(dialogue, 'wantedCar') && means(reading, 'skip') && !make) {
+    return withRemark({ ...decision, question: 'askTeam' }, 'teamAdvises');
+  }
   if (dialogue.asked && wasAsked(dialogue, 'budget', 'photos', 'phone') && means(reading, 'skip')) {
     return withDialogue(decision, { skipped: [...dialogue.skipped, dialogue.asked] });
   }

@@ -12,7 +12,7 @@ const NEAREST_SLOTS = 4;
 const MIDDLE_OF: Record<DayPart, string> = {
   earliest: '00:00',
   morning: '09:30',
-  noon: '12:30',
+  noon: '12:00',
   afternoon: '14:30',
   lateAfternoon: '16:00',
   evening: '19:00',

@@ -5,7 +5,7 @@ import { localDate } from '../../../../domain/localTime';
 import { SERVICE_TYPES, valuationFieldsSchema } from '../../../../domain/outcome';
 import { foldText } from '../../../../domain/text';
 import { dayPartSchema, type Setting } from '../dialogue';
-import { aReading, known, SPOKEN_INTENTS, type NamedCar, type Reading } from '../reading';
+import { readingOf, known, SPOKEN_INTENTS, type NamedCar, type Reading } from '../reading';
 import { voiceOf } from '../say/voice';
 import { carNamed } from '../understand/cars';
 import type { LanguageModel } from './client';
@@ -61,7 +61,7 @@ export async function readWithModel(
   };
 
   const { intents, ownCar, wantedCar, ...stated } = read;
-  return aReading({
+  return readingOf({
     intents,
     cars: [...carOf(ownCar, 'own'), ...carOf(wantedCar, 'wanted')],
     stated: known({

@@ -19,6 +19,7 @@ export const ENGLISH = {
     notInFacts: 'I don’t have that information.',
     notListed: 'That one isn’t among our listed models, but the sales team can advise you.',
     teamValues: 'Our team can give you a figure once I have the car’s details.',
+    teamAdvises: 'Our sales team can help you choose.',
     noWorkshop: 'I can’t book a service at this branch.',
     noRoom: 'I can’t find a free workshop slot in the weeks from that day.',
     dayUnavailable: 'We have no slots on that day.',

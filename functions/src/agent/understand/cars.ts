@@ -13,7 +13,7 @@ import {
   type PhraseTable,
   type Span,
 } from './phrases';
-import { contentOf, hasLetters, listed, toWords, type Word } from './words';
+import { contentOf, listed, toWords, type Word } from './words';
 
 interface Spelling {
   phrase: string;
@@ -44,7 +44,7 @@ const spellings = Object.entries(VEHICLES).flatMap(([makes, models]) => [
 ]);
 const plainNames = carTable(spellings.filter((spelling) => !spelling.isAmbiguous));
 const ambiguousNames = carTable(
-  spellings.filter(({ isAmbiguous, phrase }) => isAmbiguous && toWords(phrase).every(hasLetters)),
+  spellings.filter(({ isAmbiguous, phrase }) => isAmbiguous && !/\d/.test(phrase)),
 );
 const modelsByMake = new Map<string | null, PhraseTable<Car>>(
   Object.keys(VEHICLES)

@@ -4,7 +4,7 @@ import { wasAsked, type Expectation, type Setting } from '../dialogue';
 import { known, type NamedCar, type Stated } from '../reading';
 import { findCars, namedCars } from './cars';
 import { CUES } from './data/cues';
-import { DENIABLE, type Cue } from './data/rules';
+import { WHEN_DENIED, type Cue } from './data/rules';
 import { SERVICE_WORDS } from './data/services';
 import { findDate } from './dates';
 import { findFigures } from './numbers';
@@ -69,7 +69,9 @@ export function findingsIn(
     words,
     prose,
     unexplained: without(timeless, [...cues, ...work]),
-    cues: cues.filter((cue) => !DENIABLE.includes(cue.meaning) || isMeant(cue)),
+    cues: cues.map((cue) =>
+      isMeant(cue) ? cue : { ...cue, meaning: WHEN_DENIED[cue.meaning] ?? cue.meaning },
+    ),
     cars: namedCars(words, cars),
     stated: known({
       ...findFigures(timeless, Number(today.slice(0, 4))),

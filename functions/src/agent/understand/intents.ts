@@ -1,6 +1,7 @@
 // Turns the findings of a message into intents: by the rules first, then by the nearest example.
+import type { Job } from '../dialogue';
 import type { Intent } from '../reading';
-import { RULES, type Cue } from './data/rules';
+import { LAST_RESORTS, RULES, type Cue, type Rule } from './data/rules';
 import type { Findings } from './findings';
 import { nearestExample } from './nearestExample';
 import { contentOf } from './words';
@@ -13,25 +14,28 @@ const VAGUE: Intent[] = ['greeting', 'thanks', 'yes', 'no', 'skip', 'change'];
 /** Too costly to miss, so an example of theirs counts even where a rule has explained the message. */
 const GRAVE: Intent[] = ['emergency', 'complaint'];
 
-const ALIKE = 0.5;
+const ALIKE = 0.55;
 const VERY_ALIKE = 0.65;
 
-export function intentsOf(findings: Findings, isInJob: boolean): Intent[] {
-  const ruled = intentsByRule(findings, isInJob);
-  const example = nearestExample(findings.prose);
-  if (!example || example.intent === 'none') return ruled;
+export function intentsOf(findings: Findings, job: Job | undefined): Intent[] {
+  const ruled = intentsByRule(RULES, findings, job);
+  const givesDetails =
+    job !== undefined && Object.keys(findings.stated).length + findings.cars.length > 0;
+  const isAllKnown = contentOf(findings.unexplained).length === 0 && findings.cars.length === 0;
+  const isExplained = ruled.some((intent) => isAllKnown || !VAGUE.includes(intent));
+  const { intent, likeness } = nearestExample(findings.prose) ?? { intent: 'none', likeness: 0 };
 
-  const givesDetails = isInJob && Object.keys(findings.stated).length + findings.cars.length > 0;
-  const isUnexplained = !givesDetails && ruled.every((intent) => VAGUE.includes(intent));
-  const counts = isUnexplained
-    ? example.likeness >= ALIKE
-    : example.likeness >= VERY_ALIKE && GRAVE.includes(example.intent);
-  return counts ? [...new Set([...ruled, example.intent])] : ruled;
+  if (intent !== 'none') {
+    const isGrave = likeness >= VERY_ALIKE && GRAVE.includes(intent);
+    if (isGrave || (likeness >= ALIKE && !isExplained && !givesDetails)) return [...ruled, intent];
+  }
+  return isExplained ? ruled : [...ruled, ...intentsByRule(LAST_RESORTS, findings, job)];
 }
 
 function intentsByRule(
+  rules: Rule[],
   { words, unexplained, cues, cars, stated }: Findings,
-  isInJob: boolean,
+  job: Job | undefined,
 ): Intent[] {
   const spoken = new Set(cues.map((cue) => cue.meaning));
   const found: Partial<Record<Cue, boolean>> = {
@@ -42,14 +46,17 @@ function intentsByRule(
     amount: 'amount' in stated,
     serviceWork: 'serviceType' in stated,
     when: 'date' in stated || 'time' in stated,
-    inJob: isInJob,
+    inJob: job !== undefined,
+    inValuation: job === 'valuation',
+    wordless: words.every((word) => !/[\p{L}\d]/u.test(word.text)),
+    unknownWord: contentOf(unexplained).length > 0,
     short: contentOf(words).length <= 2,
     alone:
       contentOf(unexplained).length === 0 &&
       [...spoken].filter((cue) => !COURTESIES.includes(cue)).length === 1,
   };
   const holds = (cue: Cue): boolean => found[cue] ?? spoken.has(cue);
-  const fired = RULES.filter(
+  const fired = rules.filter(
     ({ when, unless = [] }) => when.some((all) => all.every(holds)) && !unless.some(holds),
   );
   return [...new Set(fired.map((rule) => rule.intent))];

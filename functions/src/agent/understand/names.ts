@@ -2,10 +2,12 @@
 import { GIVEN_NAMES, NAME_OPENERS } from './data/names';
 import type { Findings } from './findings';
 import { findPhrases, phraseTable } from './phrases';
+import { isKnownWord } from './spelling';
 import { asProperName, hasLetters, isFiller, wordSet } from './words';
 
 const MOST_WORDS = 5;
 const LONGEST_WORD = 20;
+const CAPITALISED = /^\p{Lu}\p{Ll}/u;
 
 const openers = phraseTable(NAME_OPENERS);
 const givenNames = wordSet(GIVEN_NAMES);
@@ -25,10 +27,20 @@ export function findName({ words, unexplained }: Findings, isExpected: boolean):
     );
   };
 
+  const looksLikeName = (index: number): boolean => {
+    const word = words[index];
+    return (
+      isGivenName(index) ||
+      (word !== undefined && CAPITALISED.test(word.typed) && !isKnownWord(word))
+    );
+  };
+
   const opener = findPhrases(openers, words).find(({ meaning, end }) =>
-    meaning === 'certain' ? isNamePart(end) : isGivenName(end),
+    meaning === 'certain' ? isNamePart(end) : looksLikeName(end),
   );
-  const start = opener?.end ?? (isExpected ? words.findIndex((_, index) => isNamePart(index)) : -1);
+  const isSigned = words[1]?.text === 'here' && looksLikeName(0);
+  const start =
+    opener?.end ?? (isExpected || isSigned ? words.findIndex((_, index) => isNamePart(index)) : -1);
   if (start < 0) return null;
 
   let end = start;

@@ -1,6 +1,6 @@
 // Finds the phrases of a word table in a message. Every table in data/ is read through this.
 import { DENIAL_BRIDGES, DENIALS } from './data/grammar';
-import { listed, toWords, wordSet, type Word } from './words';
+import { listed, toTexts, wordSet, type Word } from './words';
 
 export interface Span {
   start: number;
@@ -23,7 +23,7 @@ export type PhraseTable<Meaning> = Map<string, Phrase<Meaning>[]>;
 export function tableOf<Meaning>(entries: [phrase: string, Meaning][]): PhraseTable<Meaning> {
   const table: PhraseTable<Meaning> = new Map();
   for (const [phrase, meaning] of entries) {
-    const texts = toWords(phrase).map((word) => word.text);
+    const texts = toTexts(phrase);
     const [first] = texts;
     if (first) table.set(first, [...(table.get(first) ?? []), { texts, meaning }]);
   }

@@ -1,7 +1,7 @@
 // The built-in understanding of one message's text.
 import { toLatinDigits } from '../../../../domain/text';
 import { wasAsked, type Expectation, type Setting } from '../dialogue';
-import { aReading, known, type Intent, type NamedCar, type Reading } from '../reading';
+import { readingOf, known, type Intent, type NamedCar, type Reading } from '../reading';
 import { findCompanyAnswer } from './companyAnswers';
 import { DETAIL_WORDS } from './data/cues';
 import type { Cue } from './data/rules';
@@ -10,6 +10,7 @@ import { intentsOf } from './intents';
 import { findName } from './names';
 import { isPlainOptOut } from './optOut';
 import { findPhrases, phraseTable } from './phrases';
+import { isKnownWord } from './spelling';
 import { asProperName, contentOf } from './words';
 
 const PHONE_NUMBER = /(?<![\d.,:/-])(?:\+|00?)[1-9][\d -]{7,}\d|\d{8,}/g;
@@ -17,7 +18,7 @@ const LINK = /https?:\/\/\S+/gi;
 
 const ASKING: Cue[] = ['question', 'detail', 'inStock', 'doYouOffer', 'price', 'where'];
 const PLEASANTRIES: Intent[] = ['greeting', 'thanks', 'yes'];
-const MOST_WORDS_IN_A_CAR = 3;
+const LONGEST_UNLISTED_CAR = 30;
 
 const detailWords = phraseTable(DETAIL_WORDS);
 
@@ -25,41 +26,46 @@ export function readText(message: string, expectation: Expectation, setting: Set
   const text = toLatinDigits(message).replace(LINK, ' ');
   const withoutPhone = text.replace(PHONE_NUMBER, ',');
   const findings = findingsIn(withoutPhone, expectation, setting);
-  const isInJob = expectation.jobs.length > 0;
-  const intents = intentsOf(findings, isInJob);
+  const [job] = expectation.jobs;
+  const intents = intentsOf(findings, job);
   if (isPlainOptOut(text)) intents.push('opt_out');
 
   const isQuestion = findings.cues.some((cue) => ASKING.includes(cue.meaning));
   const isPlainAnswer = !isQuestion && intents.every((intent) => PLEASANTRIES.includes(intent));
   const isAboutChange = wasAsked(expectation, 'change', 'slot') || intents.includes('change');
-  const namesCar = isPlainAnswer && wasAsked(expectation, 'ownCar', 'wantedCar');
+  const name = findName(findings, isPlainAnswer && wasAsked(expectation, 'name'));
+  const namesCar = isPlainAnswer && !name && wasAsked(expectation, 'ownCar', 'wantedCar');
 
-  return aReading({
+  return readingOf({
     intents: withoutPhone === text ? intents : [...intents, 'gave_phone'],
     cars: namesCar ? carsInAnswer(findings) : findings.cars,
     stated: known({
       ...findings.stated,
-      name: findName(findings, isPlainAnswer && wasAsked(expectation, 'name')),
+      name,
       redo: isAboutChange ? findPhrases(detailWords, findings.prose).at(-1)?.meaning : undefined,
       answerIndex:
-        isQuestion || (isPlainAnswer && !isInJob)
+        isQuestion || (isPlainAnswer && !job)
           ? findCompanyAnswer(findings, setting.facts.answers)
           : undefined,
     }),
   });
 }
 
-/** A car that no table lists is taken as typed, if a known make or a year vouches for it. */
+/** A car that no table lists is taken as typed, if a make or a year vouches for it. */
 function carsInAnswer({ cars, unexplained, stated }: Findings): NamedCar[] {
-  const rest = contentOf(unexplained);
-  if (cars.some((car) => car.model) || rest.length === 0 || rest.length > MOST_WORDS_IN_A_CAR)
-    return cars;
-  if (Object.keys(stated).some((detail) => detail !== 'year')) return cars;
+  const rest = contentOf(unexplained).filter((word) => !isKnownWord(word));
+  const typed = asProperName(rest);
+  if (cars.some((car) => car.model) || !typed || typed.length > LONGEST_UNLISTED_CAR) return cars;
 
   const [car] = cars;
-  if (car) return [{ ...car, model: asProperName(rest) }];
-  if (!stated.year || rest.length < 2) return [];
+  if (car) return [{ ...car, model: typed }];
+  // With no make, it counts only if the customer gave the make earlier.
+  if (!stated.year) return [{ make: null, model: typed, whose: null }];
   return [
-    { make: asProperName(rest.slice(0, 1)), model: asProperName(rest.slice(1)), whose: null },
+    {
+      make: asProperName(rest.slice(0, 1)),
+      model: asProperName(rest.slice(1)) || null,
+      whose: null,
+    },
   ];
 }

@@ -1,6 +1,7 @@
 // Mends typos: a word that no data file knows also counts as a known word one slip away.
 import SearchableMap from 'minisearch/SearchableMap';
 
+import { arabiziSpellings, isArabizi } from './arabizi';
 import { CUES } from './data/cues';
 import { ARABIC_EXAMPLES, ARABIZI_EXAMPLES } from './data/examplesArabic';
 import { ENGLISH_EXAMPLES } from './data/examplesEnglish';
@@ -10,32 +11,47 @@ import { NUMBER_LABELS, NUMBER_WORDS, UNITS } from './data/numberWords';
 import { SERVICE_WORDS } from './data/services';
 import { DAY_PART_WORDS, DAY_WORDS, MONTH_WORDS } from './data/timeWords';
 import { VEHICLES } from './data/vehicles';
-import { hasLetters, isAmong, toWords, type Word } from './words';
+import { hasLetters, isAmong, vocabularyOf, type Word } from './words';
 
 /** Below these lengths one slip turns too many real words into others. */
 const SHORTEST_WITH_SWAP = 4;
 const SHORTEST_WITH_EDIT = { latin: 5, arabic: 6 };
+const SHORTEST_WITH_ANY_SLIP = 8;
 const LONGEST_WORD = 20;
-
-function wordsOf(...tables: Record<string, string>[]): string[] {
-  return toWords(tables.flatMap(Object.values<string>).join(' ')).map((word) => word.text);
-}
+const VOWELS = /[aeiouyاوي]/g;
 
 const keywords = [
-  ...wordsOf(CUES, SERVICE_WORDS, DAY_WORDS, DAY_PART_WORDS, MONTH_WORDS, NUMBER_LABELS, UNITS),
-  ...wordsOf(VEHICLES, { makes: Object.keys(VEHICLES).join() }),
+  ...vocabularyOf(
+    CUES,
+    SERVICE_WORDS,
+    DAY_WORDS,
+    DAY_PART_WORDS,
+    MONTH_WORDS,
+    NUMBER_LABELS,
+    UNITS,
+  ),
+  ...vocabularyOf(VEHICLES, { makes: Object.keys(VEHICLES).join() }),
 ];
 const keywordTree = SearchableMap.from(keywords.map((keyword): [string, null] => [keyword, null]));
 const knownWords = new Set([
   ...keywords,
-  ...wordsOf(ENGLISH_EXAMPLES, ARABIC_EXAMPLES, ARABIZI_EXAMPLES, NUMBER_WORDS),
-  ...wordsOf({ FILLER_WORDS, GIVEN_NAMES, NOT_TYPOS }),
+  ...vocabularyOf(ENGLISH_EXAMPLES, ARABIC_EXAMPLES, ARABIZI_EXAMPLES, NUMBER_WORDS),
+  ...vocabularyOf({ FILLER_WORDS, GIVEN_NAMES, NOT_TYPOS }),
 ]);
 
+export function isKnownWord(word: Word): boolean {
+  return isAmong(word, knownWords);
+}
+
 export function withTyposMended(words: Word[]): Word[] {
+  const holdsArabizi = words.some((word) => word.text.length > 2 && isArabizi(word.text));
+  const mendingsOf = (word: Word): string[] => [
+    ...word.forms.flatMap(keywordsNear),
+    ...(holdsArabizi ? arabiziSpellings(word.text) : []),
+  ];
   return words.map((word) =>
-    hasLetters(word) && word.text.length <= LONGEST_WORD && !isAmong(word, knownWords)
-      ? { ...word, forms: [...word.forms, ...word.forms.flatMap(keywordsNear)] }
+    hasLetters(word) && word.text.length <= LONGEST_WORD && !isKnownWord(word)
+      ? { ...word, forms: [...word.forms, ...mendingsOf(word)] }
       : word,
   );
 }
@@ -47,8 +63,15 @@ function keywordsNear(text: string): string[] {
   const edited = text.length >= shortest ? [...keywordTree.fuzzyGet(text, 1).keys()] : [];
   return [
     ...swapped.filter((swap) => keywordTree.has(swap)),
-    ...edited.filter((keyword) => keyword.length >= shortest && keyword[0] === text[0]),
+    ...edited.filter((keyword) => keyword.length >= shortest && isLikelySlip(text, keyword)),
   ];
+}
+
+/** Another consonant mostly makes another word: "created" is no slip for "cheated". */
+function isLikelySlip(text: string, keyword: string): boolean {
+  const isVowelSlip = text.replace(VOWELS, '') === keyword.replace(VOWELS, '');
+  const isLong = text.length >= SHORTEST_WITH_ANY_SLIP;
+  return text[0] === keyword[0] && (text.length !== keyword.length || isVowelSlip || isLong);
 }
 
 /** Each way to exchange two neighbouring letters after the first. */

@@ -4,10 +4,11 @@ import type { Message } from '../../../../domain/message';
 import type { ChatKey } from '../../../../domain/paths';
 import { foldText } from '../../../../domain/text';
 import { readChoiceId } from '../choiceIds';
+import { jobsAskedFor } from '../decide/jobs';
 import type { Expectation, Setting } from '../dialogue';
 import type { LanguageModel } from '../model/client';
 import { readWithModel } from '../model/readWithModel';
-import { aReading, mergeReadings, type Intent, type Reading } from '../reading';
+import { readingOf, mergeReadings, type Intent, type Reading } from '../reading';
 import { readText } from './readText';
 
 export interface Heard {
@@ -27,25 +28,27 @@ export async function understand(
   setting: Setting,
   model: LanguageModel | null,
 ): Promise<Reading> {
-  const parts = messages
-    .filter((message) => !message.deletedAt)
-    .map((message) => {
-      const choice = readChoice(message, prompt);
-      const text = choice ? '' : (message.body ?? '');
-      const certain = choice ?? readContent(chat, message);
-      return { text, certain, guessed: readText(text, expectation, setting) };
-    });
-  const builtIn = mergeReadings(parts.flatMap(({ certain, guessed }) => [certain, guessed]));
+  const certain: Reading[] = [];
+  const texts: string[] = [];
+  let builtIn = readingOf();
+  for (const message of messages.filter(({ deletedAt }) => !deletedAt)) {
+    const choice = readChoice(message, prompt);
+    const carried = choice ?? readContent(chat, message);
+    certain.push(carried);
+    builtIn = mergeReadings([builtIn, carried]);
+    if (choice || !message.body) continue;
 
-  const texts = parts.map((part) => part.text).filter(Boolean);
+    // "Need a service" makes the next message's mileage a detail of that job, not a valuation.
+    const jobs = [...jobsAskedFor(builtIn), ...expectation.jobs];
+    builtIn = mergeReadings([builtIn, readText(message.body, { ...expectation, jobs }, setting)]);
+    texts.push(message.body);
+  }
+
   if (!model || texts.length === 0) return builtIn;
   const modelled = await readWithModel(model, texts, prompt?.body ?? null, setting);
   if (!modelled) return builtIn;
-  return mergeReadings([
-    ...parts.map((part) => part.certain),
-    aReading({ intents: builtIn.intents.filter((intent) => NEVER_MISSED.includes(intent)) }),
-    modelled,
-  ]);
+  const neverMissed = builtIn.intents.filter((intent) => NEVER_MISSED.includes(intent));
+  return mergeReadings([...certain, readingOf({ intents: neverMissed }), modelled]);
 }
 
 /** Typing a button's title is as good as tapping it. */
@@ -57,7 +60,7 @@ function readChoice({ choiceId, body }: Message, prompt: Heard['prompt']): Readi
 
 /** What a message carries besides its text. */
 function readContent(chat: ChatKey, { id, attachment, place, unsupported }: Message): Reading {
-  if (attachment?.kind === 'image') return aReading({ photos: [mediaPath(chat, id)] });
-  if (attachment?.kind === 'sticker') return aReading({ intents: ['greeting'] });
-  return aReading({ intents: (attachment ?? place ?? unsupported) ? ['unreadable'] : [] });
+  if (attachment?.kind === 'image') return readingOf({ photos: [mediaPath(chat, id)] });
+  if (attachment?.kind === 'sticker') return readingOf({ intents: ['greeting'] });
+  return readingOf({ intents: (attachment ?? place ?? unsupported) ? ['unreadable'] : [] });
 }

@@ -1,6 +1,6 @@
 // Cuts a message into words, each with the barer forms under which a table may list it.
 import { foldText, toLatinDigits, withoutDirectionMarks } from '../../../../domain/text';
-import { AFFIXES, FILLER_WORDS, WHOLE_WORDS } from './data/grammar';
+import { AFFIXES, FILLER_WORDS, RESPELLINGS, WHOLE_WORDS } from './data/grammar';
 
 export interface Word {
   typed: string;
@@ -24,18 +24,30 @@ const TOKEN = new RegExp(
     .join('|'),
   'giu',
 );
-const APOSTROPHES = /['’`]/g;
-const DOTTED_MERIDIEM = /(?<![a-z])([ap])\.m\b\.?/gi;
 const STRETCHED_LETTER = /(\p{L})\1{2,}/gu;
 
+function cut(message: string): string[] {
+  const plain = RESPELLINGS.reduce(
+    (text, [spelling, replacement]) => text.replace(spelling, replacement),
+    toLatinDigits(withoutDirectionMarks(message.normalize('NFKC'))),
+  );
+  return plain.match(TOKEN) ?? [];
+}
+
+function fold(typed: string): string {
+  return foldText(typed).replace(STRETCHED_LETTER, '$1');
+}
+
 export function toWords(message: string): Word[] {
-  const plain = toLatinDigits(withoutDirectionMarks(message.normalize('NFKC')))
-    .replace(APOSTROPHES, '')
-    .replace(DOTTED_MERIDIEM, '$1m');
-  return (plain.match(TOKEN) ?? []).map((typed) => {
-    const text = foldText(typed).replace(STRETCHED_LETTER, '$1');
+  return cut(message).map((typed) => {
+    const text = fold(typed);
     return { typed, text, forms: formsOf(text) };
   });
+}
+
+/** Just the `text` of each word, which is all that a table's own entries need. */
+export function toTexts(phrase: string): string[] {
+  return cut(phrase).map(fold);
 }
 
 /** The entries of a comma-separated list in a data file. */
@@ -45,6 +57,12 @@ export function listed(list: string): string[] {
 
 export function wordSet(list: string): Set<string> {
   return new Set(listed(list).map(foldText));
+}
+
+/** Every word of some tables of a data file. */
+export function vocabularyOf(...tables: Record<string, string>[]): string[] {
+  const words = new Set(cut(tables.flatMap(Object.values<string>).join(' ')));
+  return [...words].filter((text) => hasLetters({ text })).map(fold);
 }
 
 const wholeWords = wordSet(WHOLE_WORDS);
@@ -60,11 +78,11 @@ function formsOf(text: string): string[] {
   return [...forms];
 }
 
-export function hasLetters(word: Word): boolean {
+export function hasLetters(word: Pick<Word, 'text'>): boolean {
   return /\p{L}/u.test(word.text);
 }
 
-export function isFiller(word: Word): boolean {
+export function isFiller(word: Pick<Word, 'text'>): boolean {
   return fillerWords.has(word.text) || fillerWords.has(word.text.replace(/^و/, ''));
 }
 

@@ -1,5 +1,6 @@
 // Words that point to what a customer wants. rules.ts says which of them must come together.
 // The longest phrase at a place wins, so "accident free" hides "accident".
+import { EMERGENCY_CUES } from './emergencyCues';
 import { HANDOVER_CUES } from './handoverCues';
 
 const REQUEST_CUES = {
@@ -13,7 +14,8 @@ const REQUEST_CUES = {
   buy: `buy, buying, purchase, purchasing, interested in, new car, brand new, in the market, quote,
     quotation, get an offer, shopping for, ashteri, ashtari, eshteri,
     اشتري, نشتري, شراء, اشري, اقتني, مهتم, سياره جديده, عربيه جديده, موتر جديد, عرض سعر, ادور على,
-    بدور على, ابحث عن`,
+    بدور على, ابحث عن,
+    interested, get a new, planning to get`,
   newOne: 'new, suv, sedan, pickup, family car, جديد, يديد, زيرو, دفع رباعي, عائليه',
   testDrive: `test drive, testdrive, test driving, test ride, try out, try the, try a, for a spin,
     demo drive, agarab, ajarreb, ajarib,
@@ -26,10 +28,12 @@ const REQUEST_CUES = {
     you give me, you give for, you pay, you offer me, you offer for, i get for, offer for my, fetch,
     ta2yeem, taqyeem, teswa,
     تقييم, تثمين, اقيم, اثمن, تقيمون, تثمنون, تقيموا, قيموا, ثمنوا, يقيم, يثمن, تسوى, يسوى, تساوي,
-    قيمه سيارتي, تعطوني, تدفعون, تدفعوا, تاخذونها, تاخدوها, كم تجيب, تجيب كام, كم تييب, قديش بتجيب`,
+    قيمه سيارتي, تعطوني, تدفعون, تدفعوا, تاخذونها, تاخدوها, كم تجيب, تجيب كام, كم تييب, قديش بتجيب,
+    اسعر, تسعير, تسعرون`,
   mine: `my, i have, i own, i drive, ive got, 3arabeyti, 3arabiti, sayarti, siyarti, 3andi,
     سيارتي, عربيتي, موتري, مركبتي, عندي, املك, حقتي, حقي, مالتي, مالي, بتاعتي, تبعي`,
-  car: 'car, vehicle, 3arabeya, 3arabiya, sayara, siyara, سياره, عربيه, موتر, مركبه',
+  car: `car, vehicle, 3arabeya, 3arabiya, sayara, siyara, سياره, عربيه, موتر, مركبه,
+    3arabeyti, 3arabiti, sayarti, siyarti, سيارتي, عربيتي, موتري, مركبتي`,
 
   price: `price, pricing, priced, cost, how much, going for, se3r, si3r, bekam, bkam, adesh, addesh,
     سعر, اسعار, بكم, بكام, بجم, بقديش, قديش حق, كم حق, تكلفه, يكلف, تكلف, كم قيمه`,
@@ -46,7 +50,8 @@ const REQUEST_CUES = {
   range: `what models, which models, what cars, which cars, what brands, which brands, your models,
     what do you sell, what do you have, lineup, line up, catalogue, price list, models and prices,
     what suvs, which suvs, موديلات, طرازات, ماركات, انواع سيارات, سيارات متوفره, سيارات موجوده,
-    سيارات اللي عندكم, سيارات عندكم, شو عندكم, وش عندكم, ايش عندكم, شنو عندكم, عندكم ايه`,
+    سيارات اللي عندكم, سيارات عندكم, شو عندكم, وش عندكم, ايش عندكم, شنو عندكم, عندكم ايه,
+    cheapest, most expensive, ارخص سياره, ارخص عربيه, ارخص شي`,
   inStock: `available, availability, in stock, you have, u have, you got, you sell, you carry,
     3andkom, 3andokom, 3endkom, mawgoud, متوفر, متاح, موجود, عندكم, عندكو, عندكن, لديكم, تبيعون`,
   doYouOffer: `do you offer, do you provide, include, included, come with, cover, covered,
@@ -59,7 +64,8 @@ const REQUEST_CUES = {
     صرفيه, كم تاخذ, كم ياخذ, تستغرق, يستغرق, توصيل, تسليم, عروض, تاجير, ايجار, وظيفه, وظائف, جاهزه,
     خلصت, سيارات مستعمله, عقد صيانه, عقود, اوراق, مستندات, رقمكم, ايميل`,
   question: `?, ؟, what, whats, which, how, why, when, does, do you, is there, is it, can i, can you,
-    هل, كم, كام, شو, وش, ايش, شنو, كيف, شلون, ازاي, ليش, ليه, متى, امتى, قديش, ماذا`,
+    هل, كم, كام, شو, وش, ايش, شنو, كيف, شلون, ازاي, ليش, ليه, متى, امتى, قديش, ماذا,
+    want to know, need to know, like to know, wondering, ابي اعرف, ابغى اعرف, بدي اعرف, عايز اعرف`,
 };
 
 const CONVERSATION_CUES = {
@@ -67,7 +73,8 @@ const CONVERSATION_CUES = {
     how are you, anyone there, anybody there, are you there, salam, salaam, assalamu alaikum,
     marhaba, mar7aba, ahlan, hala, kifak, ezayak,
     مرحبا, مراحب, هلا, اهلا, اهلين, سلام, صباح الخير, صباح النور, مساء الخير, مسا الخير, مساء النور,
-    هاي, الو, شلونك, شحالك, كيفك, كيف الحال, كيف حالك, ازيك, حياكم`,
+    هاي, الو, شلونك, شحالك, كيفك, كيف الحال, كيف حالك, ازيك, حياكم,
+    someone there`,
   menu: `menu, options, help, start over, start again, restart, what can you do, a question,
     something else, قائمه, خيارات, مساعده, ساعدني, تساعدني, استفسار, سؤال, من البدايه`,
   thanks: `thanks, thank you, thank u, thx, ty, cheers, appreciate it, bye, goodbye, see you,
@@ -79,22 +86,27 @@ const CONVERSATION_CUES = {
     go ahead, go for it, do it, please do, book it, send it, agreed, agree, sounds good, looks good,
     all good, that works, works for me, why not, 👍, ✅, 👌, aywa, aiwa, ewa, na3am, akeed, akid, ee, eh,
     نعم, ايوه, ايوا, اكيد, اكد, تاكيد, ااكد, صح, صحيح, مضبوط, مظبوط, مزبوط, بالضبط, موافق, طبعا,
-    اعتمد, ثبت, توكل, احجزه, يناسبني, مناسب`,
+    اعتمد, ثبت, توكل, احجزه, يناسبني, مناسب,
+    yeap, yess, uh huh, all right, accurate, spot on, do that, proceed, يب, اوافق, ثبته, تمام كده, صار`,
   /** Also words for "what" and "any", so they mean yes only on their own. */
   bareYes: 'اي, ايه, اه, هيه, اييه, يب, يس, اجل, ah, right',
   okay: `ok, okay, okey, k, kk, alright, fine, good, great, perfect, cool, deal, done, no problem,
     tamam, tmam, mashi, tayeb, yalla, inshallah,
     تمام, اوكي, اوك, اوكيه, طيب, زين, ماشي, تم, حسنا, ممتاز, حلو, منيح, كويس, يلا, ابشر, ان شاء الله,
-    انشالله, ما في مشكله, مفيش مشكله, ما عندي مانع, لا مانع, لا باس`,
+    انشالله, ما في مشكله, مفيش مشكله, ما عندي مانع, لا مانع, لا باس,
+    awesome, lovely, excellent, عال`,
   no: `no, nope, nah, naw, n, negative, not now, not really, not yet, no way, never, false, dont,
     do not, rather not, absolutely not, definitely not, certainly not, of course not, 👎, la, la2, laa,
-    لا, لاء, كلا, ابدا, مو الحين, مش دلوقتي, ليس الان, ما ابي, مابي, ما بدي, مش عايز, لا اريد`,
+    لا, لاء, كلا, ابدا, مو الحين, مش دلوقتي, ليس الان, ما ابي, مابي, ما بدي, مش عايز, لا اريد,
+    nay, not at all, think not, afraid not, ill pass`,
   wrong: `wrong, incorrect, mistake, not right, not correct, not true, isnt right, doesnt work for me,
     another time, another day, different time, different day, other time, other day, ghalat,
     غلط, خطا, مو صح, مش صح, مب صح, غير صحيح, مو صحيح, مش مظبوط, ما يناسبني, مش مناسب, مو مناسب,
-    وقت ثاني, يوم ثاني, وقت اخر, يوم اخر, وقت تاني, يوم تاني, غير الوقت, غير اليوم`,
+    وقت ثاني, يوم ثاني, وقت اخر, يوم اخر, وقت تاني, يوم تاني, غير الوقت, غير اليوم,
+    inaccurate, untrue, not what i, not that, not the case, مو هذا, مش كده, مو هيك, مو كذا`,
   actually: `actually, make it, sorry, i meant, i mean, but, wait, hold on, can we do,
-    خليه, خليها, خله, خلها, اقصد, قصدي, عفوا, لكن, لحظه, استنى`,
+    خليه, خليها, خله, خلها, اقصد, قصدي, عفوا, لكن, لحظه, استنى,
+    اخليه, اخليها, نخليه, نخليها, instead`,
   unsure: `skip, not sure, dont know, do not know, no idea, dunno, idk, undecided, havent decided,
     not decided, no budget, flexible, rather not say, prefer not, doesnt matter, depends, later, none,
     no photo, no picture, no pic, dont have, ma3rafsh,
@@ -120,10 +132,11 @@ const CONVERSATION_CUES = {
     تغيير زيت, اغير زيت, تغير زيت, ابدل زيت, تغيير بطاريه, اغير بطاريه, ابدل بطاريه, تغيير تواير,
     اغير تواير, ابدل تواير, تغيير كفرات, اغير كفرات, تغيير اطارات, تغيير كاوتش, اغير كاوتش,
     تغيير فرامل, تغيير فحمات, تغيير سفايف, تغيير تيل, نقل ملكيه, تحويل بنكي, حد اقصى, استخدام شخصي,
-    طفايه حريق, فحص كمبيوتر, لون فاتح, عن طريق`,
+    طفايه حريق, فحص كمبيوتر, لون فاتح, عن طريق,
+    وين اوقف, اين اوقف, steam clean, steam wash, flat rate`,
 };
 
-export const CUES = { ...HANDOVER_CUES, ...REQUEST_CUES, ...CONVERSATION_CUES };
+export const CUES = { ...EMERGENCY_CUES, ...HANDOVER_CUES, ...REQUEST_CUES, ...CONVERSATION_CUES };
 
 /** Words before a car's name that say whose it is. */
 export const OWNER_WORDS = {

@@ -3,30 +3,38 @@
 /** Applied in order. Each adds a barer form of a word, as وللسيارات leads to سياره. */
 export const AFFIXES: [affix: RegExp, replacement: string][] = [
   [/^[وف](?=..)/, ''],
+  // A verb's person and tense: بيشتغل leads to تشتغل, and هحجز to احجز.
+  [/^[بهح]?[يت](?=...)/, 'ت'],
+  [/^[بهح]ي(?=...)/, 'ي'],
+  [/^[بهحن](?=[^ا]..)/, 'ا'],
   [/^لل/, 'ال'],
   [/^[عه](?=ال..)|^[بل](?=...)/, ''],
   [/^ال(?=..)/, ''],
   [/(?<=..)ت(ي|ك|كم|كن|نا|ها|ه)$/, 'ه'],
   [/(?<=...)ات(ي|ك|كم|كن)?$/, 'ه'],
-  [/(?<=...)(ي|ك|كم|كن|كو|نا|ها|هم|ه|ني|لي|ا)$/, ''],
+  [/(?<=...)(ي|ك|كم|كن|كو|نا|ها|هم|ه|ني|لي|ين|ون|وا|وني|ا)$/, ''],
   [/(?<=[a-z]{3})s$/, ''],
 ];
 
 /** They only look as if they carried an affix: الاحد is Sunday, while احد is "someone". */
 export const WHOLE_WORDS = `الاحد, واحد, وحده, الاثنين, الاتنين, الاربع, الاربعا, التلات, الثلاثا, الحد,
   الفين, الف, فين, وين, وقف, وقت, فلوس, ولا, بكم, بكره, بعدين, بدون, بنت, لسه, والله, فيه, فيها,
-  الجمعه, الخميس, العربيه, مساعده, حاليا, ممشي, ماشيه, عادي, ثانيه, ثاني, عطله, لبنان, بصراحه, breaks`;
+  الجمعه, الخميس, مساعده, حاليا, ممشي, ماشيه, عادي, ثانيه, ثاني, عطله, لبنان, بصراحه, breaks,
+    بسعر, حوالي, حادث, ثلاثين, تلاتين, اربعين, خمسين, سبعين, ثمانين, تسعين, عشرين, ميتين, تامين, اسبوعين, يومين`;
 
 /** They deny what follows: "no accidents", "مو باترول". */
 export const DENIALS = `no, not, never, without, zero, dont, doesnt, didnt, isnt, wasnt, hasnt, havent,
   cant do, cant make, cant come, instead of, rather than, mesh, mish, msh, mu,
   ما, مو, مب, موب, مش, ليس, ليست, بدون, بلا, دون, من غير, ولا, مافي, مافيها, مفيش, مفيهاش, خاليه من,
-  خالي من, لا اريد, لا يوجد, مابي, مابغى, مابدي, ما اقدر, بدل, بدال, بلاش`;
+  خالي من, لا اريد, لا يوجد, مابي, مابغى, مابدي, ما اقدر, بدل, بدال, بلاش,
+    arent, wont, cant, cannot, refuses, unable, fails, no longer, مهي, ماهي, عيت, عيا, رافضه, لم`;
 
 /** They may stand between a denial and what it denies: "never had an accident". */
 export const DENIAL_BRIDGES = `a, an, any, the, had, have, been, in, on, want, need, to, for, it, major,
   interested, looking, quite, really,
-  ابي, ابغي, ابغا, ابا, اريد, بدي, عايز, عاوز, محتاج, احتاج, فيها, فيه, عليها, اي, عندي, يوم, صار, لها`;
+  ابي, ابغي, ابغا, ابا, اريد, بدي, عايز, عاوز, محتاج, احتاج, فيها, فيه, عليها, اي, عندي, يوم, صار, لها,
+    even, be, think, thats, is, عم, عاد, عادت, راضي, راضيه, رضت, رضيت, طايع, طايعه, عايزه, قادر, قادره, اقدر, تعد, قاعد, قاعده,
+    ترضى, يرضى, بترضى`;
 
 /** They say nothing about the subject of a sentence. */
 export const FILLER_WORDS = `i, im, id, ive, ill, me, my, we, our, you, u, your, ur, it, its, this, that, thats,
@@ -44,14 +52,34 @@ export const FILLER_WORDS = `i, im, id, ive, ill, me, my, we, our, you, u, your,
   ana, el, al, 3ayez, 3awez, 3ayza, abi, abgha, baddi, badi, bdi, momken, law, sama7t, fi, 3andi`;
 
 /** Real words that lie one slip from a keyword. */
-export const NOT_TYPOS = `manage, managed, crush, crushed, clash, cashed, stick, stack, struck, smoker, flame,
-  frame, frames, burnt, broker, brave, brand, prize, pride, prime, share, house, yours, least, leave,
-  leaving, traded, track, stuff, stiff, speed, spear, steak, react, teach, contract, content, collect,
-  stopper, shopped, stalked, started, stated, staring, waiting, writing, walking, taking, telling,
-  sending, setting, tower, towel, world, worry, worse, valve, valid, quite, quiet, moved, found,
-  sound, round, later, water, ready, compliant, record, recover, operate, operation, financial, deserve,
-  dessert, injector, insured, flipper, burned, bought, thought, though, through, think, thing, things`;
+export const NOT_TYPOS = `manage, crush, crushed, cashed, stick, stack, struck, smoker, broker, stuff,
+  stiff, stream, starring, staring, stating, quite, quiet, fired, record, recover,
+  operate, compliant, dessert, contract, though,
+  thought, think, thing, tired, tries, whole, prince, piece`;
 
 /** Arabic in Latin letters, besides the words of the Arabizi examples. */
 export const ARABIZI_WORDS = `ana, esmi, ismi, bokra, bukra, bacher, enaharda, momken, mumkin, abgha, badi,
-  bekam, bkam, shukran, marhaba, ahlan, aywa, tamam, siyana, ahjez, lel, lal, bel, wala, eih, kifak`;
+  bekam, bkam, shukran, marhaba, ahlan, aywa, tamam, siyana, ahjez, lel, lal, bel, wala, eih, kifak,
+    bade, bdi, ayez, aayez, ma3, men, shakhs, insan, mas2ool, kharbane, wensh, wagafat, faramel, kawetch, takyeef, batareya, tasleeh`;
+
+/** Letters that different writers use for the same Arabic one. */
+export const ARABIZI_LETTERS: Record<string, string> = {
+  5: 'kh',
+  6: 't',
+  7: 'h',
+  8: '2',
+  9: 's',
+  q: '2',
+  j: 'g',
+};
+
+/** Spellings that run words together or break them up, mended before a message is cut into words. */
+export const RESPELLINGS: [spelling: RegExp, replacement: string][] = [
+  [/['’`]/g, ''],
+  [/(?<![a-z])([ap])\.m\b\.?/gi, '$1m'],
+  [/(?<!\p{L})[بل]?[ال]لـ+ ?/gu, ''],
+  [/\b(mrs?|ms|dr|eng)\./gi, '$1 '],
+  // مبتدورش and ماتشتغل hold their denial.
+  [/(?<!\p{L})و?ما? ?(ب[يت]\p{L}{2,})ش(?!\p{L})/gu, 'ما $1'],
+  [/(?<!\p{L})و?ما([يت]\p{L}{3,})/gu, 'ما $1'],
+];

@@ -14,12 +14,15 @@ export type Cue =
   | 'when'
   /** A job is in hand, so a passing mention does not start another. */
   | 'inJob'
+  | 'inValuation'
+  | 'wordless'
+  | 'unknownWord'
   /** At most two words besides filler. */
   | 'short'
   /** No word besides filler and a single cue. */
   | 'alone';
 
-interface Rule {
+export interface Rule {
   intent: Intent;
   /** Any one of these sets is enough. */
   when: Cue[][];
@@ -29,28 +32,66 @@ interface Rule {
 const A_JOB: Cue[] = ['serviceWork', 'book', 'buy', 'testDrive', 'sell', 'worth'];
 const SELLING: Cue[] = ['sell', 'worth'];
 
+const PAST_OR_ASKED: Cue[] = [...SELLING, 'mileage', 'longAgo', 'doYouOffer'];
+
 export const RULES: Rule[] = [
-  { intent: 'emergency', when: [['danger'], ['halted', 'roadside'], ['breakdown', 'roadside']] },
   {
     intent: 'emergency',
-    when: [['accident']],
-    unless: [...SELLING, 'mileage', 'longAgo', 'doYouOffer'],
+    when: [['danger'], ['accident', 'justNow'], ['halted', 'roadside'], ['breakdown', 'roadside']],
   },
   {
     intent: 'emergency',
+    when: [['accident']],
+    unless: [...PAST_OR_ASKED, 'inValuation'],
+  },
+  { intent: 'emergency', when: [['accident']], unless: [...PAST_OR_ASKED, 'condition'] },
+  {
+    intent: 'emergency',
     when: [['breakdown'], ['rescue']],
-    unless: [...SELLING, 'book', 'appointment', 'doYouOffer'],
+    unless: [...SELLING, 'book', 'appointment', 'doYouOffer', 'minorPart'],
   },
   {
     intent: 'emergency',
     when: [
       ['halted', 'car'],
       ['halted', 'vehicle'],
+      ['halted', 'urgent'],
+      ['halted', 'menu'],
     ],
-    unless: A_JOB,
+    unless: [...A_JOB, 'minorPart'],
   },
 
+  {
+    intent: 'emergency',
+    when: [
+      ['vitalPart', 'fails'],
+      ['vitalPart', 'halted'],
+    ],
+    unless: [...SELLING, 'book', 'appointment'],
+  },
+  {
+    intent: 'emergency',
+    when: [
+      ['fails', 'car'],
+      ['fails', 'mine'],
+      ['fails', 'vehicle'],
+      ['fails', 'roadside'],
+      ['urgent', 'roadside'],
+      ['urgent', 'menu'],
+    ],
+    unless: [...A_JOB, 'appointment', 'minorPart'],
+  },
+
+  {
+    intent: 'emergency',
+    when: [['serviceWork', 'roadside']],
+    unless: [...SELLING, 'book', 'appointment', 'want', 'when', 'question', 'premises', 'inJob'],
+  },
+
+  { intent: 'person', when: [['speakWith', 'want']], unless: ['bot'] },
+  { intent: 'person', when: [['speakWith']], unless: ['areYou', 'whoAreYou', 'bot'] },
   { intent: 'person', when: [['callMe'], ['want', 'human']] },
+  { intent: 'person', when: [['human']], unless: ['areYou', 'bot'] },
   {
     intent: 'person',
     when: [
@@ -58,14 +99,21 @@ export const RULES: Rule[] = [
       ['want', 'talk', 'someone'],
     ],
   },
-  { intent: 'person', when: [['human'], ['bot', 'fedUp']], unless: ['areYou'] },
+  {
+    intent: 'person',
+    when: [
+      ['bot', 'fedUp'],
+      ['speakWith', 'human'],
+    ],
+    unless: ['areYou'],
+  },
   {
     intent: 'person',
     when: [
       ['talk', 'staff'],
       ['talk', 'someone'],
     ],
-    unless: ['bot'],
+    unless: ['bot', 'whoAreYou'],
   },
   {
     intent: 'person',
@@ -77,10 +125,18 @@ export const RULES: Rule[] = [
       ['someone', 'inStock'],
       ['someone', 'alone'],
     ],
-    unless: [...A_JOB, 'areYou', 'vehicle', 'newOne'],
+    unless: [...A_JOB, 'areYou', 'vehicle', 'car', 'newOne'],
   },
   { intent: 'complaint', when: [['complaint']] },
   { intent: 'discount', when: [['discount']], unless: SELLING },
+  {
+    intent: 'discount',
+    when: [
+      ['haggle', 'amount'],
+      ['haggle', 'budget'],
+    ],
+    unless: A_JOB,
+  },
   { intent: 'finance', when: [['finance']] },
   {
     intent: 'change_appointment',
@@ -94,7 +150,12 @@ export const RULES: Rule[] = [
       ['serviceWork', 'cancel'],
     ],
   },
-  { intent: 'change_appointment', when: [['appointment', 'move']], unless: ['book'] },
+  { intent: 'change_appointment', when: [['cannotCome']], unless: [...A_JOB, 'inJob'] },
+  {
+    intent: 'change_appointment',
+    when: [['appointment', 'move']],
+    unless: ['book', 'serviceWork'],
+  },
 
   { intent: 'maybe_opt_out', when: [['unsubscribe'], ['messages', 'stop'], ['messages', 'fedUp']] },
 
@@ -120,6 +181,7 @@ export const RULES: Rule[] = [
     when: [
       ['serviceWork', 'book'],
       ['serviceWork', 'appointment'],
+      ['book', 'booked'],
     ],
     unless: ['testDrive'],
   },
@@ -133,7 +195,14 @@ export const RULES: Rule[] = [
   },
   {
     intent: 'service',
-    when: [['serviceWork'], ['appointment'], ['book'], ['workshop', 'want']],
+    when: [
+      ['serviceWork'],
+      ['appointment'],
+      ['book', 'alone'],
+      ['book', 'mine'],
+      ['book', 'when'],
+      ['workshop', 'want'],
+    ],
     unless: [
       ...SELLING,
       'testDrive',
@@ -153,10 +222,15 @@ export const RULES: Rule[] = [
     when: [
       ['buy', 'vehicle'],
       ['want', 'newOne'],
+      ['book', 'newOne'],
     ],
     unless: ['serviceWork', 'appointment', 'testDrive'],
   },
-  { intent: 'purchase', when: [['budget']], unless: [...A_JOB, 'mileage', 'inJob'] },
+  {
+    intent: 'purchase',
+    when: [['budget'], ['newOne', 'vehicle', 'amount']],
+    unless: [...A_JOB, 'mileage', 'inJob'],
+  },
   {
     intent: 'purchase',
     when: [['want', 'vehicle']],
@@ -201,6 +275,8 @@ export const RULES: Rule[] = [
     intent: 'bot',
     when: [
       ['whoAreYou'],
+      ['bot', 'human'],
+      ['bot', 'question'],
       ['areYou', 'bot'],
       ['areYou', 'human'],
       ['areYou', 'staff', 'short'],
@@ -225,21 +301,57 @@ export const RULES: Rule[] = [
   },
 ];
 
-/** After a denial these count for nothing: "no accidents", "I don't need finance". */
-export const DENIABLE: Cue[] = [
-  'accident',
-  'danger',
-  'complaint',
-  'discount',
-  'finance',
-  'callMe',
-  'cancel',
-  'move',
-  'buy',
-  'sell',
-  'worth',
-  'testDrive',
-  'book',
-  'yes',
-  'okay',
+/** Guesses for a message that neither a rule nor an example explains. */
+export const LAST_RESORTS: Rule[] = [
+  {
+    intent: 'emergency',
+    when: [
+      ['car', 'roadside'],
+      ['vitalPart', 'roadside'],
+      ['car', 'urgent'],
+    ],
+    unless: ['question', 'want', 'inJob'],
+  },
+  { intent: 'person', when: [['talk', 'alone']] },
+  {
+    intent: 'service',
+    when: [
+      ['minorPart', 'fails'],
+      ['minorPart', 'halted'],
+      ['minorPart', 'breakdown'],
+      ['vitalPart'],
+    ],
+    unless: ['question', 'inJob'],
+  },
+  { intent: 'price', when: [['vehicle', 'question']], unless: ['unknownWord', 'mine', 'inJob'] },
+  {
+    intent: 'other_question',
+    when: [
+      ['vehicle', 'question', 'unknownWord'],
+      ['car', 'question', 'unknownWord'],
+      ['car', 'detail'],
+    ],
+    unless: ['when'],
+  },
+  { intent: 'greeting', when: [['wordless'], ['menu']], unless: ['yes', 'no', 'thanks'] },
 ];
+
+/** What a cue turns into after a denial: "won't start", "no accidents". Any other stays as it is. */
+export const WHEN_DENIED: Partial<Record<Cue, Cue>> = {
+  runs: 'fails',
+  yes: 'no',
+  okay: 'no',
+  move: 'harmless',
+  cancel: 'harmless',
+  accident: 'harmless',
+  danger: 'harmless',
+  complaint: 'harmless',
+  discount: 'harmless',
+  finance: 'harmless',
+  callMe: 'harmless',
+  buy: 'harmless',
+  sell: 'harmless',
+  worth: 'harmless',
+  testDrive: 'harmless',
+  book: 'harmless',
+};

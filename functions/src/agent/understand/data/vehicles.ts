@@ -97,5 +97,6 @@ export const VEHICLES: Record<string, string> = {
   'Lamborghini, لامبورجيني, لمبرجيني': `Urus, اوروس; Huracan`,
   'Ferrari, فيراري': `*Roma; *488`,
   '*Mini, *ميني': `Cooper, كوبر; Countryman`,
+  'Jaguar, جاكوار, جاغوار': `F-Pace, fpace; E-Pace; F-Type; XE; XF; XJ`,
   'GAC, جي ايه سي': `GS3; GS4; GS8`,
 };

@@ -1,0 +1,34 @@
+// One customer's chat with the agent on a test server. No trigger fires unless a test settles them.
+import { chatKeyOf } from '../../../domain/conversation';
+import { takeAgentTurn } from '../../../functions/src/agent/turn';
+import { actOnConversation } from '../../../functions/src/conversations/act';
+import { customerWrites } from '../../support/customer';
+
+export async function anAgentChat({ server, company, settle }, script = {}) {
+  const chat = await company.addChat(script);
+  const seeded = (await company.readThread(chat)).map(({ id }) => id);
+  const arrives = (text: string) => customerWrites(server, chat, text);
+
+  return {
+    chat,
+    /** Stores a message and leaves the agent's turn to the test. */
+    arrives,
+    turn: (facts = {}) => takeAgentTurn({ ...server, ...facts }, chatKeyOf(chat)),
+    /** Each message is answered, and the answer delivered, before the next. */
+    async writes(...texts: string[]) {
+      for (const text of texts) {
+        await arrives(text);
+        await settle();
+      }
+    },
+    saraDoes: (action: 'takeOver' | 'handBack') =>
+      actOnConversation(server, company.sara, { conversationId: chat.id, action }),
+    saraReplies: (body: string) =>
+      company.addMessage(chat, { author: 'staff', staffId: company.sara.id, body }),
+    read: () => company.readChat(chat),
+    async agentReplies() {
+      const thread = await company.readThread(chat);
+      return thread.filter(({ id, author }) => author === 'agent' && !seeded.includes(id));
+    },
+  };
+}

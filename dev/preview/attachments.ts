@@ -12,7 +12,7 @@ export function createAttachmentStandIns(server: Server): AttachmentServices {
   }
 
   return {
-    async loadSound(path, onPlayback) {
+    async loadSound({ path }, onPlayback) {
       const audio = new Audio(await download(path));
       const report = (state: Playback['state']): void =>
         onPlayback({ state, positionSec: audio.currentTime, durationSec: audio.duration || 0 });
@@ -31,7 +31,7 @@ export function createAttachmentStandIns(server: Server): AttachmentServices {
         },
       };
     },
-    async openFile(path) {
+    async openFile({ path }) {
       window.open(await download(path));
     },
     openMap({ latitude, longitude }) {

@@ -73,7 +73,7 @@ function Contents({ message, quoted }: Props): ReactElement {
       {needsBubble && (
         <Bubble author="customer">
           {quotedMessageId !== null && <Quote message={quoted} />}
-          {isPlayable && <VoiceNote path={path} durationSec={file.durationSec} />}
+          {isPlayable && <VoiceNote attachment={file} path={path} />}
           {file && !isPlayable && <FileLine key={id} attachment={file} path={path} />}
           {place && <PlaceLine place={place} />}
           {unsupported !== null && (

@@ -7,13 +7,9 @@ import { MAX_MEDIA_BYTES } from '../../domain/limits';
 import type { Attachment } from '../../domain/message';
 import { useOpener } from '../hooks/useOpener';
 import { useServices } from '../services';
+import type { CustomerFile } from '../services/attachments';
 import { AttachmentLine } from './AttachmentLine';
 import type { IconName } from './Icon';
-
-interface Props {
-  attachment: Attachment;
-  path: string;
-}
 
 const ICONS: Record<Attachment['kind'], IconName> = {
   image: 'image-outline',
@@ -29,11 +25,11 @@ function wordSize(bytes: number, t: TFunction): string {
   return t('thread.megabytes', { size: Number((kilobytes / 1024).toFixed(1)) });
 }
 
-export function FileLine({ attachment, path }: Props): ReactElement {
+export function FileLine(file: CustomerFile): ReactElement {
   const { t } = useTranslation();
   const { attachments } = useServices();
-  const { open, isOpening } = useOpener(() => attachments.openFile(path));
-  const { kind, state, fileName, bytes } = attachment;
+  const { open, isOpening } = useOpener(() => attachments.openFile(file));
+  const { kind, state, fileName, bytes } = file.attachment;
   const named = { icon: ICONS[kind], title: fileName || t(`thread.kind.${kind}`) };
 
   if (state === 'ready') {

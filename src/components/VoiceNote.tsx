@@ -13,34 +13,29 @@ import { useStore } from 'zustand';
 import { useOpener } from '../hooks/useOpener';
 import { useVoiceStore } from '../hooks/useVoiceStore';
 import { useDirection } from '../i18n/useLanguage';
+import type { CustomerFile } from '../services/attachments';
 import { radius, space, TOUCH_TARGET } from '../theme/metrics';
 import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
-interface Props {
-  path: string;
-  /** As the server measured it, if it could. */
-  durationSec: number | null;
-}
-
 function minutesAndSeconds(totalSeconds: number): string {
   const whole = Math.round(totalSeconds);
   return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
 }
 
-export function VoiceNote({ path, durationSec }: Props): ReactElement {
+export function VoiceNote(file: CustomerFile): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const direction = useDirection();
   const store = useVoiceStore();
-  const playback = useStore(store, ({ current }) => (current?.path === path ? current : null));
-  const { open: toggle } = useOpener(() => store.getState().toggle(path));
+  const playback = useStore(store, ({ current }) => (current?.path === file.path ? current : null));
+  const { open: toggle } = useOpener(() => store.getState().toggle(file));
   const [barWidth, setBarWidth] = useState(0);
 
   const isPlaying = playback?.state === 'playing';
-  const lengthSec = playback?.durationSec || durationSec;
+  const lengthSec = playback?.durationSec || file.attachment.durationSec;
   const positionSec = playback?.positionSec ?? 0;
 
   function seek({ nativeEvent }: GestureResponderEvent): void {

@@ -7,7 +7,8 @@ import { Linking, Platform } from 'react-native';
 
 import { mediaRequest } from '../api/mediaRequest';
 import type { Server } from '../services';
-import type { AttachmentServices, Place, Playback } from '../services/attachments';
+import type { AttachmentServices, CustomerFile, Place, Playback } from '../services/attachments';
+import { downloadName } from './downloadName';
 
 const PROGRESS_EVERY_MS = 200;
 
@@ -31,22 +32,22 @@ export function createAttachmentServices(server: Server): AttachmentServices {
   /** Android leaves half a file when a download breaks, so only these are known to be whole. */
   const finished = new Map<string, File>();
 
-  /** Each file gets a folder, and in it the name and extension that the server gives. */
-  async function download(path: string): Promise<File> {
+  async function download({ path, attachment }: CustomerFile): Promise<File> {
     const known = finished.get(path);
     if (known?.exists) return known;
 
     const { uri, headers } = await mediaRequest(server, path);
     const folder = new Directory(downloads, path);
     folder.create({ intermediates: true, idempotent: true });
-    const file = await File.downloadFileAsync(uri, folder, { headers, idempotent: true });
+    const file = new File(folder, downloadName(attachment));
+    await File.downloadFileAsync(uri, file, { headers, idempotent: true });
     finished.set(path, file);
     return file;
   }
 
   return {
-    async loadSound(path, onPlayback) {
-      const { uri } = await download(path);
+    async loadSound(sound, onPlayback) {
+      const { uri } = await download(sound);
       await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
       const player = createAudioPlayer({ uri }, { updateInterval: PROGRESS_EVERY_MS });
       const updates = player.addListener('playbackStatusUpdate', (status) =>
@@ -64,8 +65,8 @@ export function createAttachmentServices(server: Server): AttachmentServices {
       };
     },
 
-    async openFile(path) {
-      const file = await download(path);
+    async openFile(customerFile) {
+      const file = await download(customerFile);
       // With no viewer for its type, the file can still be saved or passed to another app.
       await ((await file.canPreview()) ? file.preview() : shareAsync(file.uri));
     },

@@ -1,7 +1,13 @@
 // What the phone does with the things that customers send.
-import type { Message } from '../../domain/message';
+import type { Attachment, Message } from '../../domain/message';
 
 export type Place = NonNullable<Message['place']>;
+
+export interface CustomerFile {
+  /** A media path. */
+  path: string;
+  attachment: Attachment;
+}
 
 export interface Playback {
   state: 'playing' | 'paused' | 'ended' | 'failed';
@@ -18,12 +24,12 @@ export interface SoundPlayer {
   release: () => void;
 }
 
-/** A `path` is a media path. Each promise rejects when the file cannot be fetched or opened. */
+/** Each promise rejects when the file cannot be fetched or opened. */
 export interface AttachmentServices {
   /** Downloads a voice note. It stays silent until `play`. */
-  loadSound: (path: string, onPlayback: (playback: Playback) => void) => Promise<SoundPlayer>;
+  loadSound: (file: CustomerFile, onPlayback: (playback: Playback) => void) => Promise<SoundPlayer>;
   /** Downloads a video or a document, and shows it in the phone's own viewer. */
-  openFile: (path: string) => Promise<void>;
+  openFile: (file: CustomerFile) => Promise<void>;
   openMap: (place: Place) => Promise<void>;
   /** Deletes every download and cached photo. */
   forgetAll: () => Promise<void>;

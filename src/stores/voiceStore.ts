@@ -1,7 +1,12 @@
 // The one voice note that is loaded. Starting another stops it.
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AttachmentServices, Playback, SoundPlayer } from '../services/attachments';
+import type {
+  AttachmentServices,
+  CustomerFile,
+  Playback,
+  SoundPlayer,
+} from '../services/attachments';
 
 interface CurrentNote extends Omit<Playback, 'state'> {
   path: string;
@@ -11,7 +16,7 @@ interface CurrentNote extends Omit<Playback, 'state'> {
 interface VoiceState {
   current: CurrentNote | null;
   /** Plays, pauses or resumes. Rejects when the file cannot be fetched. */
-  toggle: (path: string) => Promise<void>;
+  toggle: (file: CustomerFile) => Promise<void>;
   /** `fraction` runs from 0 to 1. */
   seek: (fraction: number) => void;
   stop: () => void;
@@ -35,13 +40,14 @@ export function createVoiceStore({
       if (state !== 'ended') set({ current: { path, state, ...times } });
     }
 
-    async function start(path: string): Promise<void> {
+    async function start(file: CustomerFile): Promise<void> {
+      const { path } = file;
       stop();
       const loading: CurrentNote = { path, state: 'loading', positionSec: 0, durationSec: 0 };
       const isStillWanted = (): boolean => get().current === loading;
       set({ current: loading });
       try {
-        const loaded = await loadSound(path, (playback) => follow(path, playback));
+        const loaded = await loadSound(file, (playback) => follow(path, playback));
         if (!isStillWanted()) return loaded.release();
         player = loaded;
         player.play();
@@ -54,9 +60,9 @@ export function createVoiceStore({
     return {
       current: null,
       stop,
-      async toggle(path) {
+      async toggle(file) {
         const { current } = get();
-        if (current?.path !== path || current.state === 'failed') await start(path);
+        if (current?.path !== file.path || current.state === 'failed') await start(file);
         else if (current.state === 'loading') stop();
         else if (current.state === 'playing') player?.pause();
         else player?.play();

@@ -1,0 +1,126 @@
+// One try at sending one reply. WhatsApp cannot recognise a repeat, so a reply is claimed before
+// it is sent, and is tried again only when we know that it did not go out.
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import { chatKeyOf, type Conversation } from '../../../domain/conversation';
+import { addMs, MINUTE_MS, SECOND_MS } from '../../../domain/durations';
+import { parseDocument } from '../../../domain/fields';
+import type { Failure } from '../../../domain/message';
+import { paths } from '../../../domain/paths';
+import { isReplyWindowOpen } from '../../../domain/replyWindow';
+import { readCustomer, type Customer } from '../conversations/customer';
+import { readFile, type MediaFile } from '../media/store';
+import { runAll } from '../runAll';
+import type { Server } from '../server';
+import { asWhatsAppError, failureOf, WhatsAppError } from '../whatsapp/errors';
+import { clearProblem, readNumberAt, type WhatsAppNumber } from '../whatsapp/numbers';
+import { payloadOf } from '../whatsapp/payload';
+import { markRead } from '../whatsapp/readReceipts';
+import { failAttempt } from '../whatsapp/statuses';
+import { trackingOf, type Attempt } from '../whatsapp/tracking';
+import { updateIfUnchanged, type Version } from './claim';
+import { replySchema, type Reply } from './progress';
+import { applyReceipt } from './receipts';
+
+/** Far longer than an upload and a send can take, so an older claim has lost its worker. */
+const CLAIM_MS = 2 * MINUTE_MS;
+
+/** The pauses that Meta advises. After the last, the reply fails. */
+const BACKOFF_SECONDS = [1, 4, 16, 64, 256];
+
+interface Sending {
+  conversation: Conversation;
+  customer: Customer;
+  number: WhatsAppNumber;
+  photo: MediaFile | null;
+  reply: Reply;
+  tried: Attempt;
+}
+
+/** `wait` means that this reply is not settled yet, and those behind it must stay behind it. */
+export async function deliverOverWhatsApp(
+  server: Server,
+  conversation: Conversation,
+  pending: QueryDocumentSnapshot,
+): Promise<'next' | 'wait'> {
+  const reply = parseDocument(replySchema, pending);
+  const { attempt, claimedAt, retryAt } = reply;
+  const tried = { ...chatKeyOf(conversation), messageId: reply.id, attempt };
+  const now = server.now();
+  const fail = async (failure: Failure): Promise<'next'> => {
+    await applyReceipt(server, tried, { status: 'failed', failure, attempt, at: now });
+    return 'next';
+  };
+
+  if (claimedAt) return addMs(claimedAt, CLAIM_MS) > now ? 'wait' : fail('maybe_sent');
+  if (retryAt && retryAt > now) return 'wait';
+  if (!reply.template && !isReplyWindowOpen(conversation, now)) return fail('window_closed');
+
+  const [number, customer, photo] = await Promise.all([
+    readNumberAt(server, conversation),
+    readCustomer(server, tried),
+    reply.imageUrl ? readFile(server, tried) : null,
+  ]);
+  if (!number) return fail('channel_down');
+  if (!customer.phone && !customer.whatsappUserId) return fail('unreachable');
+  if (reply.imageUrl && !photo) return fail('media_refused');
+  if (customer.marketing === 'opted_out' && (await isMarketing(server, tried.tenantId, reply))) {
+    return fail('opted_out');
+  }
+
+  const claim = await updateIfUnchanged(pending, { claimedAt: server.now() });
+  if (claim)
+    await sendClaimed(server, claim, { conversation, customer, number, photo, reply, tried });
+  return 'next';
+}
+
+async function isMarketing(
+  server: Server,
+  tenantId: string,
+  { template }: Reply,
+): Promise<boolean> {
+  if (!template) return false;
+  const templates = server.db.collection(paths.templates(tenantId));
+  const { docs } = await templates.where('name', '==', template.name).limit(1).get();
+  return docs[0]?.get('category') === 'marketing';
+}
+
+async function sendClaimed(server: Server, claim: Version, sending: Sending): Promise<void> {
+  const { conversation, customer, number, reply, tried } = sending;
+  const answer = await handToWhatsApp(server, sending);
+  const at = server.now();
+
+  if (typeof answer === 'string') {
+    const answersCustomer = conversation.waitingSince !== null;
+    return runAll([
+      applyReceipt(server, tried, { status: 'sent', at, wamid: answer, attempt: tried.attempt }),
+      clearProblem(server, number),
+      ...(answersCustomer ? [markRead(server, number, customer)] : []),
+    ]);
+  }
+
+  const pauseSeconds = BACKOFF_SECONDS[reply.backoffs];
+  if (failureOf(answer.fault) !== 'whatsapp_busy' || pauseSeconds === undefined) {
+    return failAttempt(server, number, tried, { fault: answer.fault, at });
+  }
+  await updateIfUnchanged(claim, {
+    attempt: reply.attempt + 1,
+    claimedAt: null,
+    backoffs: reply.backoffs + 1,
+    retryAt: addMs(at, pauseSeconds * SECOND_MS),
+  });
+}
+
+/** Answers with WhatsApp's id for the reply, or with what went wrong. */
+async function handToWhatsApp(
+  server: Server,
+  { customer, number, photo, reply, tried }: Sending,
+): Promise<string | WhatsAppError> {
+  const mediaId = photo && (await server.whatsapp.upload(number, photo).catch(asWhatsAppError));
+  if (mediaId instanceof WhatsAppError) {
+    // An upload shows the customer nothing, so one that went unanswered is safe to repeat.
+    return mediaId.fault === 'unanswered' ? new WhatsAppError('unreached') : mediaId;
+  }
+  const payload = payloadOf(reply, { address: customer, tracking: trackingOf(tried), mediaId });
+  return server.whatsapp.send(number, payload).catch(asWhatsAppError);
+}

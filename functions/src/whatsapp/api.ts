@@ -1,0 +1,133 @@
+// The only code that calls Meta's Cloud API. A call that fails throws a WhatsAppError.
+import { GraphApiError, WhatsAppClient } from '@kapso/whatsapp-cloud-api';
+import { z } from 'zod';
+
+import { SECOND_MS } from '../../../domain/durations';
+import { MAX_MEDIA_BYTES } from '../../../domain/limits';
+import type { MediaFile } from '../media/store';
+import { WhatsAppError, type Fault } from './errors';
+import type { WhatsAppNumber } from './numbers';
+import { readTemplate, type ListedTemplate } from './templates';
+
+type NumberAccess = Pick<WhatsAppNumber, 'id' | 'accessToken'>;
+type AccountAccess = Pick<WhatsAppNumber, 'businessAccountId' | 'accessToken'>;
+
+export interface WhatsAppApi {
+  /** Answers with WhatsApp's id for the message. */
+  send(number: NumberAccess, payload: Record<string, unknown>): Promise<string>;
+  /** Shows the customer that this message, and all before it, have been read. */
+  markRead(number: NumberAccess, wamid: string): Promise<unknown>;
+  /** Answers with the media id that a message can then carry. */
+  upload(number: NumberAccess, file: MediaFile): Promise<string>;
+  download(number: NumberAccess, mediaId: string): Promise<MediaFile | 'too_large'>;
+  listTemplates(account: AccountAccess): Promise<ListedTemplate[]>;
+  /** Succeeds only if the token may use the number. */
+  checkNumber(number: NumberAccess): Promise<z.infer<typeof profileSchema>>;
+}
+
+interface Settings {
+  baseUrl: string;
+  version: string;
+  timeoutMs?: number;
+}
+
+const TEMPLATES_A_PAGE = 100;
+const META_FILE_ORIGIN = /^https:\/\/[\w.-]+\.(fbsbx\.com|fbcdn\.net|facebook\.com|whatsapp\.net)$/;
+const DOWNLOAD_FAILED_CODE = 131052;
+
+const acceptanceSchema = z.object({ messages: z.tuple([z.object({ id: z.string() })]) });
+const profileSchema = z.object({ displayPhoneNumber: z.string(), verifiedName: z.string() });
+const neverConnectedSchema = z.object({
+  cause: z.object({
+    code: z.enum(['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'UND_ERR_CONNECT_TIMEOUT']),
+  }),
+});
+
+export function createWhatsAppApi(settings: Settings): WhatsAppApi {
+  const { baseUrl, version, timeoutMs = 20 * SECOND_MS } = settings;
+
+  async function call<Result>(
+    { accessToken }: { accessToken: string },
+    request: (client: WhatsAppClient) => Promise<Result>,
+  ): Promise<Result> {
+    const client = new WhatsAppClient({
+      accessToken,
+      baseUrl,
+      graphVersion: version,
+      fetch: (url, init) => fetch(url, { ...init, signal: AbortSignal.timeout(timeoutMs) }),
+    });
+    try {
+      return await request(client);
+    } catch (error) {
+      throw error instanceof WhatsAppError ? error : new WhatsAppError(faultOf(error));
+    }
+  }
+
+  return {
+    send: (number, payload) =>
+      call(number, async (client) => {
+        const answer = await client.messages.sendRaw({ phoneNumberId: number.id, payload });
+        return acceptanceSchema.parse(answer).messages[0].id;
+      }),
+
+    markRead: (number, messageId) =>
+      call(number, (client) => client.messages.markRead({ phoneNumberId: number.id, messageId })),
+
+    upload: (number, { bytes, mimeType: type }) =>
+      call(number, async (client) => {
+        const file = new Blob([bytes], { type });
+        return (await client.media.upload({ phoneNumberId: number.id, type, file })).id;
+      }),
+
+    download: (number, mediaId) =>
+      call(number, async (client) => {
+        const { url, mimeType, fileSize } = await client.media.get({
+          mediaId,
+          phoneNumberId: number.id,
+        });
+        if (Number(fileSize) > MAX_MEDIA_BYTES) return 'too_large';
+        if (!mayReceiveToken(url, baseUrl)) throw new WhatsAppError(DOWNLOAD_FAILED_CODE);
+
+        const response = await client.fetch(url);
+        if (!response.ok) throw new WhatsAppError('unanswered');
+        return { mimeType, bytes: Buffer.from(await response.arrayBuffer()) };
+      }),
+
+    listTemplates: (account) =>
+      call(account, (client) => templatesFrom(client, account.businessAccountId)),
+
+    checkNumber: (number) =>
+      call(number, async (client) => {
+        const query = { fields: 'display_phone_number,verified_name' };
+        const profile = await client.request('GET', number.id, { query, responseType: 'json' });
+        return profileSchema.parse(profile);
+      }),
+  };
+}
+
+async function templatesFrom(
+  client: WhatsAppClient,
+  businessAccountId: string,
+  after?: string,
+): Promise<ListedTemplate[]> {
+  const page = await client.templates.list({ businessAccountId, after, limit: TEMPLATES_A_PAGE });
+  const cursor = page.paging?.next && page.paging.cursors.after;
+  return [
+    ...page.data.flatMap((listed) => readTemplate(listed) ?? []),
+    ...(cursor ? await templatesFrom(client, businessAccountId, cursor) : []),
+  ];
+}
+
+function mayReceiveToken(url: string, baseUrl: string): boolean {
+  const { origin } = new URL(url);
+  return origin === new URL(baseUrl).origin || META_FILE_ORIGIN.test(origin);
+}
+
+function faultOf(error: unknown): Fault {
+  if (error instanceof GraphApiError) {
+    // Without a code of Meta's, a 5xx is a gateway's, and the request may have got through.
+    const isFromGateway = error.httpStatus >= 500 && error.code === error.httpStatus;
+    return isFromGateway ? 'unanswered' : error.code;
+  }
+  return neverConnectedSchema.safeParse(error).success ? 'unreached' : 'unanswered';
+}

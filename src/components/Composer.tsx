@@ -96,5 +96,5 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
 }
 
 const styles = StyleSheet.create({
-  composer: { paddingHorizontal: 18, paddingBottom: space.sm },
+  composer: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

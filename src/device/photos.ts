@@ -8,7 +8,7 @@ import {
 } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import { PHOTO_LONG_EDGE_PX } from '../../domain/media';
+import { PHOTO_LONG_EDGE_PX } from '../../domain/limits';
 import type { UserKey } from '../../domain/paths';
 import { createMediaStore, type FileUpload, type UploadAnswer } from '../api/mediaStore';
 import type { Server } from '../services';

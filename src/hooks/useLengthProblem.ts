@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { MAX_BODY_LENGTH } from '../../domain/message';
+import { MAX_BODY_LENGTH } from '../../domain/limits';
 import { useFormat } from '../i18n/format';
 
 /** Says that a reply or note is too long. An input's own `maxLength` would cut a paste unseen. */

@@ -1,5 +1,5 @@
 // Turns any picked picture into a JPEG that WhatsApp takes.
-import { MAX_PHOTO_BYTES, PHOTO_LONG_EDGE_PX } from '../../domain/media';
+import { MAX_PHOTO_BYTES, PHOTO_LONG_EDGE_PX } from '../../domain/limits';
 import type { Bitmap, Rect, Size } from '../services/photos';
 import { inPixels } from './crop';
 

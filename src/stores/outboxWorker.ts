@@ -86,24 +86,28 @@ export function createOutboxWorker({
     else await settleRefusal(entry, 'refused');
   }
 
+  function nextToSend(conversationId: string): OutboxEntry | undefined {
+    return isStarted && network.isOnline() ? waitingIn(conversationId)[0] : undefined;
+  }
+
   async function sendInOrder(conversationId: string): Promise<void> {
-    while (isStarted && network.isOnline()) {
-      const [next] = waitingIn(conversationId);
-      if (!next) return;
-      if (next.kind === 'photo' && !next.imageUrl) await upload(next);
-      else await write(next);
+    try {
+      for (let entry = nextToSend(conversationId); entry; entry = nextToSend(conversationId)) {
+        if (entry.kind === 'photo' && !entry.imageUrl) await upload(entry);
+        else await write(entry);
+      }
+    } catch (error) {
+      reportProblem('sending from the outbox', error);
     }
+    runsByChat.delete(conversationId);
   }
 
   /** Joins the chat's run if one is under way. */
-  function run(conversationId: string): Promise<void> {
-    const running =
-      runsByChat.get(conversationId) ??
-      sendInOrder(conversationId)
-        .catch((error) => reportProblem('sending from the outbox', error))
-        .finally(() => runsByChat.delete(conversationId));
-    runsByChat.set(conversationId, running);
-    return running;
+  async function run(conversationId: string): Promise<void> {
+    if (!runsByChat.has(conversationId) && nextToSend(conversationId)) {
+      runsByChat.set(conversationId, sendInOrder(conversationId));
+    }
+    await runsByChat.get(conversationId);
   }
 
   function runAll(): void {

@@ -1,6 +1,4 @@
-import type { Strings } from '../catalogue';
-
-const windowShut = { en: 'Customer must write first', ar: 'يجب أن يكتب العميل أولاً' } as const;
+import type { Strings } from '../../../domain/strings/catalogue';
 
 export const composer = {
   reply: { en: 'Reply', ar: 'الرد' },
@@ -15,7 +13,7 @@ export const composer = {
     readOnly: { en: 'Read-only', ar: 'للقراءة فقط' },
     templatesOnly: { en: 'Only templates after 24 h', ar: 'القوالب فقط بعد 24 ساعة' },
   },
-  windowShut,
+  windowShut: { en: 'Customer must write first', ar: 'يجب أن يكتب العميل أولاً' },
   tooLong: {
     en: 'Too long: {{length}} of {{most}} characters.',
     ar: 'النص طويل: عدد الأحرف {{length}} والحد {{most}}.',
@@ -29,11 +27,14 @@ export const composer = {
     ar: 'تعذّر إرسال إحدى رسائلك، وهي محفوظة في محادثتها.',
   },
   reason: {
-    not_holder: { en: 'You no longer hold this chat', ar: 'لم تعد هذه المحادثة معك' },
-    window_closed: windowShut,
-    closed: { en: 'The chat had closed', ar: 'أُغلقت المحادثة قبل الإرسال' },
-    upload_failed: { en: 'The photo could not be uploaded', ar: 'تعذّر رفع الصورة' },
-    refused: { en: 'The server did not accept it', ar: 'لم يقبلها الخادم' },
+    not_holder: { en: 'You no longer hold this chat.', ar: 'لم تعد هذه المحادثة معك.' },
+    window_closed: {
+      en: '24 hours had passed. The customer must write first.',
+      ar: 'مضت 24 ساعة، ويجب أن يكتب العميل أولاً.',
+    },
+    closed: { en: 'The chat had closed.', ar: 'أُغلقت المحادثة قبل الإرسال.' },
+    upload_failed: { en: 'The photo could not be uploaded.', ar: 'تعذّر رفع الصورة.' },
+    refused: { en: 'The server did not accept it.', ar: 'لم يقبلها الخادم.' },
   },
 
   suggest: { en: 'Suggest', ar: 'اقترح رداً' },

@@ -12,16 +12,27 @@ import { connectBackend } from '../api/backend';
 import { securePersistence } from '../api/securePersistence';
 import type { Settings } from '../config/settings';
 import type { Services } from '../services';
+import type { Keychain } from '../stores/chunkedStorage';
 import { createAttachmentServices } from './attachments';
 import { watchNetwork } from './network';
 import { Pager } from './Pager';
 import { createPhotoServices } from './photos';
 import { createPushGateway } from './pushGateway';
 
+const keychain: Keychain = {
+  getItemAsync: SecureStore.getItemAsync,
+  deleteItemAsync: SecureStore.deleteItemAsync,
+  // A token may be renewed just after the phone locks, and must never travel in a backup.
+  setItemAsync: (key, value) =>
+    SecureStore.setItemAsync(key, value, {
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    }),
+};
+
 export function createPhoneServices(settings: Settings): Services {
   void SplashScreen.preventAutoHideAsync();
   const server = {
-    backend: connectBackend(settings, securePersistence(SecureStore)),
+    backend: connectBackend(settings, securePersistence(keychain)),
     webUrl: settings.webUrl,
   };
   return {

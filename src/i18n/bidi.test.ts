@@ -13,9 +13,11 @@ it('marks each line by itself', () => {
 });
 
 it.each(['+971 50 000 0123', '050-000-0123', '(04) 000 0123', '٠٥٠ ٠٠٠ ٠١٢٣'])(
-  'keeps the groups of %s in order inside Arabic',
+  'keeps the groups of %s in order and on one line inside Arabic',
   (number) => {
-    expect(inReadingOrder(`رقمي ${number} شكراً`, 'ar')).toBe(`رقمي \u2066${number}\u2069 شكراً`);
+    const unbroken = number.replaceAll(' ', '\u00A0');
+
+    expect(inReadingOrder(`رقمي ${number} شكراً`, 'ar')).toBe(`رقمي \u2066${unbroken}\u2069 شكراً`);
   },
 );
 

@@ -5,6 +5,7 @@ const LETTERS: Record<Language, RegExp> = { en: /[a-z]/i, ar: /[\u0621-\u064A\u0
 const DIRECTION_MARKS: Record<Language, string> = { en: '\u200E', ar: '\u200F' };
 const START_LEFT_TO_RIGHT = '\u2066';
 const END_LEFT_TO_RIGHT = '\u2069';
+const NO_BREAK_SPACE = '\u00A0';
 
 const DIGIT = '[0-9٠-٩۰-۹]';
 /** Seven digits or more, in groups or not, as in +971 50 000 0123 or (04) 000-0123. */
@@ -18,6 +19,10 @@ function markLine(line: string, language: Language): string {
   return startsForeign ? DIRECTION_MARKS[language] + line : line;
 }
 
+function asOneUnit(phoneNumber: string): string {
+  return START_LEFT_TO_RIGHT + phoneNumber.replace(/ /g, NO_BREAK_SPACE) + END_LEFT_TO_RIGHT;
+}
+
 /** For showing only. Text that needs no mark comes back unchanged. */
 export function inReadingOrder(text: string, language: Language): string {
   const marked = text
@@ -25,5 +30,5 @@ export function inReadingOrder(text: string, language: Language): string {
     .map((line) => markLine(line, language))
     .join('\n');
   if (language === 'en') return marked;
-  return marked.replace(PHONE_NUMBER, `${START_LEFT_TO_RIGHT}$&${END_LEFT_TO_RIGHT}`);
+  return marked.replace(PHONE_NUMBER, asOneUnit);
 }

@@ -1,1 +1,0 @@
-export type { Strings } from '../../domain/strings/catalogue';

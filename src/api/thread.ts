@@ -23,8 +23,8 @@ export const THREAD_PAGE_SIZE = 30;
 export type PageSource<Item> = (before: Item | null) => LiveSource<Item[]>;
 
 /**
- * A new item pushes the oldest out of a limited query. This keeps it, so the page still meets the
- * next. If more than a whole page came at once there may be a gap, and the page starts afresh.
+ * A new item pushes the oldest out of a limited query. This keeps it as it last stood, so the page
+ * still meets the next. If a whole page came at once there may be a gap, and it starts afresh.
  */
 function growing<Item extends { id: string }>(source: LiveSource<Item[]>): LiveSource<Item[]> {
   return {

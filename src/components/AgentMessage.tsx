@@ -46,8 +46,14 @@ export function AgentMessage({ message }: { message: Message }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  message: { gap: 2 },
-  marker: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  message: { alignItems: 'flex-start', gap: 2 },
+  marker: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: space.xs },
+  choices: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginTop: space.xs,
+  },
 });

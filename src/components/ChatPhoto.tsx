@@ -45,7 +45,7 @@ export function ChatPhoto({ path, localUri, shape, ...tappableProps }: Props): R
   const isSticker = shape === 'sticker';
   return (
     <Tappable
-      aria-label={t(isSticker ? 'thread.kind.sticker' : 'thread.kind.image')}
+      aria-label={t(isSticker ? 'inbox.kind.sticker' : 'inbox.kind.image')}
       {...tappableProps}
       style={[frame, !isSticker && fill]}
     >

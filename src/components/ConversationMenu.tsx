@@ -1,5 +1,5 @@
 // The conversation's sheet of actions, and the sheets that it leads to.
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '../../domain/conversation';
@@ -46,7 +46,9 @@ function Actions({ conversation, onPageChange }: Omit<Props, 'page'>): ReactElem
   const me = useMe();
   const { labels } = useCompany();
   const { act } = useConversationAction();
-  const { id: conversationId, state, priority, assigneeId, assigneeName, arrivals } = conversation;
+  const { id: conversationId, state, priority, assigneeId, assigneeName } = conversation;
+  // A message that arrives behind the sheet has not been seen, and must not be dismissed.
+  const [arrivals] = useState(conversation.arrivals);
   const call = useCall(conversationId);
   const isHolder = holds(conversation, me.id);
   const appliedLabels = labels.filter(({ id }) => conversation.labels.includes(id));

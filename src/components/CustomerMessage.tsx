@@ -31,6 +31,7 @@ export function CustomerMessage({ message, quoted }: Props): ReactElement {
   const format = useFormat();
   const { sentAt, receivedAt, forwarded, editedAt, deletedAt, reaction } = message;
   const isLate = receivedAt !== null && arrivedLate(message);
+  const time = isLate ? format.dayAndClock(sentAt) : format.clock(sentAt);
   return (
     <View style={styles.message}>
       {deletedAt ? (
@@ -43,8 +44,9 @@ export function CustomerMessage({ message, quoted }: Props): ReactElement {
         <Contents message={message} quoted={quoted} />
       )}
       <MessageFootnote
+        spokenAs={t('thread.fromCustomer', { time })}
         facts={[
-          isLate ? format.dayAndClock(sentAt) : format.clock(sentAt),
+          time,
           isLate && t('thread.arrivedLate', { time: format.clock(receivedAt) }),
           forwarded && t('thread.forwarded'),
           editedAt && t('thread.edited'),
@@ -79,7 +81,7 @@ function Contents({ message, quoted }: Props): ReactElement {
           {unsupported !== null && (
             <AttachmentLine
               icon="help-circle-outline"
-              title={t('thread.kind.unsupported')}
+              title={t('inbox.kind.unsupported')}
               detail={t('thread.unsupported', { kind: unsupported.replaceAll('_', ' ') })}
             />
           )}

@@ -30,7 +30,7 @@ export function FileLine(file: CustomerFile): ReactElement {
   const { attachments } = useServices();
   const { open, isOpening } = useOpener(() => attachments.openFile(file));
   const { kind, state, fileName, bytes } = file.attachment;
-  const named = { icon: ICONS[kind], title: fileName || t(`thread.kind.${kind}`) };
+  const named = { icon: ICONS[kind], title: fileName || t(`inbox.kind.${kind}`) };
 
   if (state === 'ready') {
     return (

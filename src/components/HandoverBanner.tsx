@@ -9,18 +9,21 @@ import { useLocation } from '../hooks/useWorkplace';
 import { summarise } from '../i18n/outcomeWording';
 import { useLanguage } from '../i18n/useLanguage';
 import { space } from '../theme/metrics';
+import { fills } from '../theme/palette';
+import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { InsetNote } from './InsetNote';
 import { Tappable } from './Tappable';
 
-/** Once someone has the chat, the brief folds away to leave room for the thread. */
+/** Once someone has the chat, the note loses its orange and folds to leave room for the thread. */
 export function HandoverBanner({
   conversation,
 }: {
   conversation: Conversation;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const palette = usePalette();
   const language = useLanguage();
   const { locationId, state, handoverReason, brief } = conversation;
   const location = useLocation(locationId);
@@ -28,7 +31,8 @@ export function HandoverBanner({
   if (handoverReason === null) return null;
 
   const reason = t(`conversation.reason.${handoverReason}`);
-  if (brief.length === 0) return <InsetNote title={reason} />;
+  const barColor = state === 'needs_human' ? fills.orange : palette.outline;
+  if (brief.length === 0) return <InsetNote title={reason} barColor={barColor} />;
 
   function wordJob(job: Brief): string {
     const wish = t(`outcome.wants.${job.type}`);
@@ -39,7 +43,7 @@ export function HandoverBanner({
   const isUnfolded = choice ?? state === 'needs_human';
   return (
     <Tappable aria-expanded={isUnfolded} hitSlop={space.xs} onPress={() => setChoice(!isUnfolded)}>
-      <InsetNote>
+      <InsetNote barColor={barColor}>
         <View style={styles.headline}>
           <AppText variant="label" weight="semibold" style={styles.reason}>
             {reason}

@@ -8,10 +8,12 @@ import { AppText } from './AppText';
 interface Props {
   /** Those that are not text are left out. */
   facts: (string | false | null)[];
+  /** What a screen reader says for the first fact, where only the bubble's side shows who wrote. */
+  spokenAs?: string;
   children?: ReactNode;
 }
 
-export function MessageFootnote({ facts, children }: Props): ReactElement {
+export function MessageFootnote({ facts, spokenAs, children }: Props): ReactElement {
   // Each is a text of its own, so that a Latin name keeps its place in an Arabic line.
   const words = facts
     .filter(Boolean)
@@ -19,7 +21,13 @@ export function MessageFootnote({ facts, children }: Props): ReactElement {
   return (
     <View style={styles.line}>
       {words.map((word, index) => (
-        <AppText key={index} variant="caption" tone="faint" aria-hidden={word === '·'}>
+        <AppText
+          key={index}
+          variant="caption"
+          tone="faint"
+          aria-hidden={word === '·'}
+          aria-label={index === 0 ? spokenAs : undefined}
+        >
           {word}
         </AppText>
       ))}

@@ -14,7 +14,7 @@ export function PlaceLine({ place }: { place: Place }): ReactElement {
   return (
     <AttachmentLine
       icon="location-outline"
-      title={place.name || t('thread.kind.place')}
+      title={place.name || t('inbox.kind.place')}
       detail={place.address || t('thread.openMap')}
       onPress={open}
     />

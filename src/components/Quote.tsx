@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Preview } from '../../domain/conversation';
 import { previewOf } from '../../domain/inbox';
 import type { Message } from '../../domain/message';
 import { space } from '../theme/metrics';
@@ -17,11 +18,15 @@ interface Props {
 export function Quote({ message }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const preview = message && previewOf(message);
+
+  function wordsOf({ kind, text }: Preview): string {
+    return kind === 'text' || text !== '' ? text : t(`inbox.kind.${kind}`);
+  }
+
   return (
     <View style={[styles.quote, { borderColor: palette.faint }]}>
       <PersonText variant="preview" tone="second" align="start" numberOfLines={2}>
-        {preview ? preview.text || t(`thread.kind.${preview.kind}`) : t('thread.earlierMessage')}
+        {message ? wordsOf(previewOf(message)) : t('thread.earlierMessage')}
       </PersonText>
     </View>
   );

@@ -60,7 +60,7 @@ export function createAttachmentServices(server: Server): AttachmentServices {
         release() {
           updates.remove();
           player.pause();
-          player.remove();
+          player.release();
         },
       };
     },

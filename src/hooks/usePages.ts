@@ -1,4 +1,5 @@
-// A live list that grows backwards a page at a time. No page is read twice, and each stays live.
+// A live list that grows backwards a page at a time. Each page has a listener of its own, so
+// none is read twice.
 import { useEffect, useMemo, useState } from 'react';
 
 import { THREAD_PAGE_SIZE, type PageSource } from '../api/thread';

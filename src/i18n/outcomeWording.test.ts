@@ -7,7 +7,7 @@ it('gives a budget in the location’s currency', () => {
   const fields = { model: 'Patrol', interest: 'test_drive', budget: 180_000 };
 
   expect(summarise({ type: 'lead', fields }, RIYADH, 'en')).toBe(
-    'Patrol · Test drive · budget SAR 180,000',
+    'Patrol · Test drive · budget SAR\u00A0180,000',
   );
 });
 

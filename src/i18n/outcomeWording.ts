@@ -12,6 +12,7 @@ type Worded = Partial<Record<Field, string>>;
 /** Gives the currency and the time zone. Undefined for a location that has since been removed. */
 type Where = Pick<Location, 'currency' | 'timeZone'> | undefined;
 
+const NO_BREAK_SPACE = '\u00A0';
 const CHOICES = [...INTERESTS, ...SERVICE_TYPES];
 
 export const FIELDS_IN_ORDER: Record<Brief['type'], Field[]> = {
@@ -46,7 +47,7 @@ export function wordFields({ type, fields }: Brief, where: Where, language: Lang
         interest: ifKnown(fields.interest, wordChoice),
         model: fields.model,
         budget: ifKnown(fields.budget, (amount) =>
-          joined([where?.currency, format.number(amount)], ' '),
+          joined([where?.currency, format.number(amount)], NO_BREAK_SPACE),
         ),
       };
     case 'appointment':

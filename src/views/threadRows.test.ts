@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   aMessage,
@@ -46,6 +46,12 @@ it('starts each day with a separator', () => {
     'day',
     'customer',
     'customer',
+  ]);
+});
+
+it('starts with a message while that day may have earlier ones', () => {
+  expect(rowsOf({ messages: [sent('loaded', 0)], hasOlder: true })).toMatchObject([
+    { id: 'loaded' },
   ]);
 });
 

@@ -138,5 +138,7 @@ export function threadRows({
     .sort((a, b) => a.atMs - b.atMs);
   const storedIds = new Set(stored.map(({ row }) => row.id));
   const unsent = queued.filter(({ id }) => !storedIds.has(id)).map(placeQueued);
-  return withDaySeparators([...stored, ...unsent]);
+  const rows = withDaySeparators([...stored, ...unsent]);
+  // The list keeps its place by its top row. A separator there would ride up with an older page.
+  return hasOlder ? rows.slice(1) : rows;
 }

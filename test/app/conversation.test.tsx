@@ -155,6 +155,17 @@ describe('the sheet of actions', () => {
     await expectStored(open, { state: 'human', waitingSince: null });
   });
 
+  it('keeps the wait when the customer wrote again behind the sheet', async () => {
+    const { company, chat } = await anOpenChat();
+    await chooseAction();
+    await company.changeChat(chat, { arrivals: chat.arrivals + 1, priority: 'high' });
+    await screen.findByText('High');
+
+    await tap('Needs no reply');
+
+    expect(await screen.findByText(/The customer has written again/)).toBeOnTheScreen();
+  });
+
   it('dials the customer and notes the call in the thread', async () => {
     await anOpenChat({ phone: '+971500000123' });
 

@@ -28,7 +28,7 @@ export const conversation = {
     en: 'The chat leaves the whole team’s inbox, and the customer gets no answer.',
     ar: 'ستختفي المحادثة من الوارد لدى الفريق كله، ولن يصل العميل أي رد.',
   },
-  fromAdvert: { en: 'From an advert', ar: 'من إعلان' },
+  fromAdvert: { en: 'Advert', ar: 'إعلان' },
 
   reason: {
     asked_for_person: { en: 'Asked for a person', ar: 'طلب التحدث مع موظف' },

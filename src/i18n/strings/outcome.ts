@@ -1,18 +1,10 @@
 import type { Strings } from '../../../domain/strings/catalogue';
+import { outcomeTerms } from '../../../domain/strings/outcomeTerms';
 
 export const outcome = {
+  ...outcomeTerms,
   title: { en: 'Outcome', ar: 'النتيجة' },
   gone: { en: 'This outcome no longer exists.', ar: 'هذه النتيجة لم تعد موجودة.' },
-  type: {
-    lead: { en: 'Sales lead', ar: 'عميل محتمل' },
-    appointment: { en: 'Service booking', ar: 'حجز صيانة' },
-    valuation: { en: 'Valuation request', ar: 'طلب تقييم' },
-  },
-  status: {
-    new: { en: 'New', ar: 'جديد' },
-    contacted: { en: 'Contacted', ar: 'تم التواصل' },
-    done: { en: 'Done', ar: 'مكتمل' },
-  },
   field: {
     name: { en: 'Name', ar: 'الاسم' },
     interest: { en: 'Interest', ar: 'الاهتمام' },
@@ -29,25 +21,11 @@ export const outcome = {
   location: { en: 'Location', ar: 'الفرع' },
   notGiven: { en: 'Not given', ar: 'لم تُذكر' },
   recordedAt: { en: 'Recorded {{time}}', ar: 'سُجّل في {{time}}' },
-  kilometres: { en: '{{distance}} km', ar: '{{distance}} كم' },
   budgetOf: { en: 'budget {{amount}}', ar: 'الميزانية {{amount}}' },
   wants: {
     lead: { en: 'Wants a car', ar: 'يبحث عن سيارة' },
     appointment: { en: 'Wants a service', ar: 'يريد حجز صيانة' },
     valuation: { en: 'Has a car to value', ar: 'لديه سيارة للتقييم' },
-  },
-  choice: {
-    purchase: { en: 'Purchase', ar: 'شراء' },
-    test_drive: { en: 'Test drive', ar: 'تجربة قيادة' },
-    routine: { en: 'Routine service', ar: 'صيانة دورية' },
-    oil_change: { en: 'Oil change', ar: 'تغيير زيت' },
-    brakes: { en: 'Brakes', ar: 'فرامل' },
-    tyres: { en: 'Tyres', ar: 'إطارات' },
-    battery: { en: 'Battery', ar: 'بطارية' },
-    air_conditioning: { en: 'Air conditioning', ar: 'تكييف' },
-    inspection: { en: 'Inspection', ar: 'فحص' },
-    bodywork: { en: 'Bodywork', ar: 'سمكرة وصبغ' },
-    repair: { en: 'Repair', ar: 'إصلاح' },
   },
 
   form: {

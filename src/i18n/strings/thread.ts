@@ -6,6 +6,7 @@ export const thread = {
   copy: { en: 'Copy', ar: 'نسخ' },
   copied: { en: 'Copied', ar: 'تم النسخ' },
   colleague: { en: 'A colleague', ar: 'أحد الزملاء' },
+  fromCustomer: { en: 'From the customer, {{time}}', ar: 'من العميل، {{time}}' },
   privateNote: { en: 'Private note', ar: 'ملاحظة خاصة' },
 
   event: {
@@ -98,17 +99,6 @@ export const thread = {
     ar: 'نوعها «{{kind}}». اطلب إرسالها نصاً.',
   },
 
-  kind: {
-    text: { en: 'Message', ar: 'رسالة' },
-    image: { en: 'Photo', ar: 'صورة' },
-    sticker: { en: 'Sticker', ar: 'ملصق' },
-    audio: { en: 'Voice note', ar: 'رسالة صوتية' },
-    video: { en: 'Video', ar: 'فيديو' },
-    document: { en: 'Document', ar: 'مستند' },
-    place: { en: 'Location', ar: 'موقع' },
-    unsupported: { en: 'Unsupported message', ar: 'رسالة غير مدعومة' },
-    deleted: { en: 'Deleted message', ar: 'رسالة محذوفة' },
-  },
   file: {
     copying: { en: 'On its way…', ar: 'جارٍ الاستلام…' },
     too_large: {

@@ -1,0 +1,54 @@
+// Erases a customer at their request. What search finds them by goes last, so that after a crash
+// the administrator can find them again and finish.
+import type { Query } from 'firebase-admin/firestore';
+
+import type { Asked } from '../../../domain/admin/requests';
+import { DONE, type ChangeResult } from '../../../domain/admin/results';
+import { paths, type ChatKey } from '../../../domain/paths';
+import { runAll } from '../runAll';
+import type { Server } from '../server';
+import { serverPaths } from '../serverPaths';
+import { eraseChannelData } from '../whatsapp/erase';
+import { pagesOf } from './documents';
+
+export async function eraseCustomer(
+  server: Server,
+  tenantId: string,
+  { conversationId }: Asked<'eraseCustomer'>,
+): Promise<ChangeResult> {
+  const chat = { tenantId, conversationId };
+  do {
+    await eraseContents(server, chat);
+  } while (!(await eraseIfEmpty(server, chat)));
+  // A file may have been on its way in until the conversation was gone.
+  await eraseChannelData(server, chat);
+  return DONE;
+}
+
+function outcomesOf({ db }: Server, chat: ChatKey): Query {
+  return db
+    .collection(paths.outcomes(chat.tenantId))
+    .where('conversationId', '==', chat.conversationId);
+}
+
+async function eraseContents(server: Server, chat: ChatKey): Promise<void> {
+  await eraseChannelData(server, chat);
+  for await (const outcomes of pagesOf(outcomesOf(server, chat))) {
+    await runAll(outcomes.map(({ ref }) => ref.delete()));
+  }
+  const collections = await server.db.doc(paths.conversation(chat)).listCollections();
+  await runAll(collections.map((collection) => server.db.recursiveDelete(collection)));
+}
+
+/** Answers false when a message or an outcome has arrived meanwhile, and would be left behind. */
+function eraseIfEmpty(server: Server, chat: ChatKey): Promise<boolean> {
+  const { db } = server;
+  return db.runTransaction(async (transaction) => {
+    const messages = await transaction.get(db.collection(paths.messages(chat)).limit(1));
+    const outcomes = await transaction.get(outcomesOf(server, chat).limit(1));
+    if (!messages.empty || !outcomes.empty) return false;
+    transaction.delete(db.doc(paths.conversation(chat)));
+    transaction.delete(db.doc(serverPaths.customer(chat)));
+    return true;
+  });
+}

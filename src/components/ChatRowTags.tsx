@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { agentNameIn } from '../../domain/company';
 import type { Conversation } from '../../domain/conversation';
 import { isReplyOwed } from '../../domain/inbox';
+import { useHasFailedEntry } from '../hooks/useOutbox';
 import { useCompany, useLocation, useMe } from '../hooks/useWorkplace';
 import { useLanguage } from '../i18n/useLanguage';
 import { space } from '../theme/metrics';
@@ -19,7 +20,9 @@ interface Props {
 }
 
 export function ChatRowTags({ conversation }: Props): ReactElement {
+  const { t } = useTranslation();
   const me = useMe();
+  const hasFailedReply = useHasFailedEntry(conversation.id);
   const location = useLocation(conversation.locationId);
   const labels = useCompany().labels.filter(({ id }) => conversation.labels.includes(id));
   return (
@@ -27,6 +30,7 @@ export function ChatRowTags({ conversation }: Props): ReactElement {
       <View style={styles.chips}>
         <StateChip conversation={conversation} />
         {conversation.waitingSince !== null && <OverdueChip conversation={conversation} />}
+        {hasFailedReply && <Chip label={t('thread.notSent')} fill={fills.deepOrange} />}
         {labels.map(({ id, name, colour }) => (
           <Chip key={id} label={name} dotColor={colour} />
         ))}

@@ -118,7 +118,7 @@ function LocationFilter({ filter, chooseLocation }: InboxChoices): ReactElement 
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', padding: space.xs, paddingStart: space.md },
-  filters: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  filters: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   withinBar: { maxWidth: '100%' },
   place: {
     minHeight: TOUCH_TARGET,

@@ -17,6 +17,9 @@ const COUNTS = [
   { name: 'valuations', icon: 'car-outline' },
 ] as const;
 
+/** What fits beside the icon on a small phone. */
+const MOST_LARGE_DIGITS = 3;
+
 export function TodayCounts({ stats }: { stats: DailyStats }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -29,7 +32,7 @@ export function TodayCounts({ stats }: { stats: DailyStats }): ReactElement {
           <Card key={name} accessible aria-label={`${label}: ${figure}`} style={styles.card}>
             <View style={styles.top}>
               <AppText
-                variant="figure"
+                variant={figure.length > MOST_LARGE_DIGITS ? 'title' : 'figure'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 style={styles.figure}
@@ -56,7 +59,7 @@ export function TodayCounts({ stats }: { stats: DailyStats }): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   card: { flexGrow: 1, flexBasis: '40%' },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  top: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   figure: { flex: 1 },
   empty: { width: '100%', paddingTop: space.sm },
 });

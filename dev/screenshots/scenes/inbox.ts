@@ -1,3 +1,133 @@
-import type { Scene } from '../scene';
+// Today, the inbox and search.
+import { common } from '../../../src/i18n/strings/common';
+import { inbox } from '../../../src/i18n/strings/inbox';
+import { search } from '../../../src/i18n/strings/search';
+import { today } from '../../../src/i18n/strings/today';
+import type { Scene, Stage } from '../scene';
+import { storeCrowdedShowroom, storeQuietShowroom } from './showrooms';
 
-export const scenes: Scene[] = [];
+async function signInAs({ page }: Stage, user: { id: string }): Promise<void> {
+  await page.goto(new URL(`/?as=${user.id}`, page.url()).href);
+}
+
+async function openInbox({ tap, see }: Stage): Promise<void> {
+  await tap(inbox.title);
+  await see(inbox.state.needsPerson);
+}
+
+function inInbox(name: string, ...taps: Parameters<Stage['tap']>[0][]): Scene {
+  return {
+    name,
+    async arrange(stage) {
+      await openInbox(stage);
+      for (const words of taps) await stage.tap(words);
+    },
+  };
+}
+
+async function searchFor({ page, language, tap }: Stage, text: string): Promise<void> {
+  await tap(search.title);
+  await page.getByLabel(search.field[language]).fill(text);
+}
+
+const todayScenes: Scene[] = [
+  { name: 'today', arrange: ({ see }) => see(today.pace.title) },
+  { name: 'today-lead', as: 'khalid', arrange: ({ see }) => see(today.customersNow) },
+  {
+    name: 'today-empty',
+    as: null,
+    async arrange(stage) {
+      await signInAs(stage, await storeQuietShowroom());
+      await stage.see(today.empty);
+    },
+  },
+  {
+    name: 'today-crowded',
+    as: null,
+    async arrange(stage) {
+      await signInAs(stage, await storeCrowdedShowroom());
+      await stage.see(today.customersNow);
+    },
+  },
+];
+
+const inboxScenes: Scene[] = [
+  inInbox('inbox'),
+  inInbox('inbox-mine', inbox.scope.mine),
+  inInbox('inbox-labels', inbox.label),
+  inInbox('inbox-locations', 'Dubai showroom'),
+  inInbox('inbox-no-match', inbox.label, 'Complaint'),
+  {
+    name: 'inbox-owed',
+    as: 'khalid',
+    async arrange({ tap, see }) {
+      await tap(inbox.scope.owed);
+      await see('Rashid Saleh');
+    },
+  },
+  {
+    name: 'inbox-offline',
+    async arrange(stage) {
+      await openInbox(stage);
+      await stage.page.context().setOffline(true);
+      await stage.see(common.offline);
+    },
+  },
+  {
+    name: 'inbox-empty',
+    as: null,
+    async arrange(stage) {
+      await signInAs(stage, await storeQuietShowroom());
+      await stage.tap(inbox.title);
+      await stage.see(inbox.empty.all);
+    },
+  },
+  {
+    name: 'inbox-crowded',
+    as: null,
+    async arrange(stage) {
+      await signInAs(stage, await storeCrowdedShowroom());
+      await openInbox(stage);
+    },
+  },
+];
+
+const searchScenes: Scene[] = [
+  inInbox('search', search.title),
+  {
+    name: 'search-results',
+    async arrange(stage) {
+      await openInbox(stage);
+      await searchFor(stage, '050 000 011');
+      await stage.see('Daniel Reyes');
+    },
+  },
+  {
+    name: 'search-no-match',
+    async arrange(stage) {
+      await openInbox(stage);
+      await searchFor(stage, 'زينب');
+      await stage.see(search.nothingFound);
+    },
+  },
+  {
+    name: 'search-failed',
+    async arrange(stage) {
+      await openInbox(stage);
+      await stage.page.route('**/searchConversations', (route) => route.abort());
+      await searchFor(stage, 'Daniel');
+      await stage.see(common.tryAgain);
+    },
+  },
+  {
+    name: 'search-offline',
+    async arrange(stage) {
+      await openInbox(stage);
+      await stage.page.context().setOffline(true);
+      await searchFor(stage, 'Daniel');
+      await stage.see(search.offline);
+    },
+  },
+];
+
+export const scenes: Scene[] = [...todayScenes, ...inboxScenes, ...searchScenes];

@@ -1,4 +1,4 @@
-import type { Strings } from '../catalogue';
+import type { Strings } from '../../../domain/strings/catalogue';
 
 export const inbox = {
   title: { en: 'Inbox', ar: 'الوارد' },
@@ -11,7 +11,7 @@ export const inbox = {
     overdue: { en: 'Overdue', ar: 'متأخرة' },
     owed: { en: 'Reply owed', ar: 'رد مستحق' },
   },
-  label: { en: 'Label', ar: 'التصنيف' },
+  label: { en: 'Label', ar: 'تصنيف' },
   anyLabel: { en: 'Any label', ar: 'كل التصنيفات' },
   location: { en: 'Location', ar: 'الفرع' },
   allLocations: { en: 'All locations', ar: 'كل الفروع' },

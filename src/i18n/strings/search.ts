@@ -1,4 +1,4 @@
-import type { Strings } from '../catalogue';
+import type { Strings } from '../../../domain/strings/catalogue';
 
 export const search = {
   title: { en: 'Search', ar: 'بحث' },

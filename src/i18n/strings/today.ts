@@ -1,4 +1,4 @@
-import type { Strings } from '../catalogue';
+import type { Strings } from '../../../domain/strings/catalogue';
 
 export const today = {
   title: { en: 'Today', ar: 'اليوم' },

@@ -51,8 +51,8 @@ export function appConfig(assets: string): ExpoConfig {
     plugins: [
       'expo-font',
       ['expo-secure-store', { faceIDPermission: false }],
-      // The app mirrors itself by its own language, so the phone's must not mirror it again.
-      ['expo-localization', { supportsRTL: false }],
+      // Without this, Android ignores the direction that the app gives its views.
+      ['expo-localization', { supportsRTL: true }],
       [
         'expo-audio',
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },

@@ -8,6 +8,8 @@ export interface Stage {
   language: Language;
   /** Taps what shows, or is labelled with, these words. Pass an entry of a strings file. */
   tap: (words: Record<Language, string> | string) => Promise<void>;
+  /** Starts the app again as someone else, such as a member of the scene's own company. */
+  signInAs: (userId: string) => Promise<unknown>;
   /** Waits until these words show. */
   see: (words: Record<Language, string> | string) => Promise<void>;
 }
@@ -35,6 +37,7 @@ export function stageOf(page: Page, language: Language): Stage {
     page,
     language,
     tap: (words) => find(words).click(),
+    signInAs: (userId) => page.goto(new URL(`/?as=${userId}`, page.url()).href),
     see: (words) => find(words).waitFor(),
   };
 }

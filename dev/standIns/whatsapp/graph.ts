@@ -66,7 +66,7 @@ export function graphRoutes(meta: Meta): Express {
       response.type(file.mimeType).end(file.bytes);
     })
     .get('/:version/:id', (request, response) => {
-      const profile = { display_phone_number: '+971 4 000 0000', verified_name: 'Stand-in Motors' };
+      const profile = { display_phone_number: '+971 4 000 0000' };
       const { id } = request.params;
       response.json(request.query.fields ? { id, ...profile } : describeFile(meta, id, request));
     })

@@ -115,6 +115,7 @@ function showOnMessage(
     const snapshot = await transaction.get(server.db.doc(paths.message(key)));
     const announced = snapshot.exists && parseDocument(messageSchema, snapshot).attachment;
     if (!announced) return false;
+    if (announced.state === 'ready') return true;
     const attachment = { ...announced, ...result };
     const isPhoto = attachment.kind === 'image' && attachment.state === 'ready';
     transaction.update(snapshot.ref, {

@@ -1,12 +1,12 @@
-// WhatsApp's voice notes are Ogg/Opus, which iPhones do not play. Both phones play WAV.
+// Voice notes come as Ogg/Opus, which iPhones are reported not to play. Both phones play WAV.
 import { MAX_MEDIA_BYTES } from '../../../domain/limits';
 import type { MediaFile } from './store';
 
-export interface Recording extends MediaFile {
+interface Recording extends MediaFile {
   durationSec: number;
 }
 
-/** WhatsApp records at the first. A note too long to fit at that rate gets a telephone's. */
+/** The first suits speech. A note too long to fit at that rate gets a telephone's. */
 const SAMPLE_RATES = [16_000, 8000];
 const SAMPLE_BYTES = 2;
 const HEADER_BYTES = 44;
@@ -15,53 +15,58 @@ const HEADER_BYTES = 44;
 const SLICE_BYTES = 4096;
 
 /** Null for a file that holds no Opus, or is too long for MAX_MEDIA_BYTES at either rate. */
-export async function opusToWav(ogg: Buffer): Promise<Recording | null> {
-  for (const sampleRate of SAMPLE_RATES) {
-    const samples = await decode(ogg, sampleRate).catch(() => null);
-    if (samples === 'too_long') continue;
-    if (!samples?.length) return null;
-    return {
-      bytes: Buffer.concat([wavHeader(samples.length, sampleRate), samples]),
-      mimeType: 'audio/wav',
-      durationSec: samples.length / SAMPLE_BYTES / sampleRate,
-    };
-  }
-  return null;
+export function opusToWav(ogg: Buffer): Promise<Recording | null> {
+  return convert(ogg).catch(() => null);
 }
 
-async function decode(ogg: Buffer, sampleRate: number): Promise<Buffer | 'too_long'> {
+async function convert(ogg: Buffer): Promise<Recording | null> {
+  const seconds = statedSeconds(ogg);
+  const sizeAt = (rate: number): number => HEADER_BYTES + seconds * rate * SAMPLE_BYTES;
+  const sampleRate = SAMPLE_RATES.find((rate) => sizeAt(rate) <= MAX_MEDIA_BYTES);
+  if (!sampleRate) return null;
+
+  // A file that holds far more than it states runs off the end of this, which throws.
+  const wav = Buffer.alloc(MAX_MEDIA_BYTES);
+  let end = HEADER_BYTES;
+  for await (const channels of decode(ogg, sampleRate)) {
+    for (const sample of mixDown(channels)) end = wav.writeInt16LE(sample, end);
+  }
+
+  const dataBytes = end - HEADER_BYTES;
+  if (dataBytes === 0) return null;
+  wavHeader(dataBytes, sampleRate).copy(wav);
+  const durationSec = dataBytes / SAMPLE_BYTES / sampleRate;
+  return { bytes: wav.subarray(0, end), mimeType: 'audio/wav', durationSec };
+}
+
+/** Six bytes into its header, each Ogg page says how many samples, at 48 kHz, have gone by. */
+function statedSeconds(ogg: Buffer): number {
+  return Number(ogg.readBigInt64LE(ogg.lastIndexOf('OggS') + 6)) / 48_000;
+}
+
+async function* decode(ogg: Buffer, sampleRate: number): AsyncGenerator<Float32Array[]> {
   // Loaded on first use, so that functions which never hear a voice note start without it.
   const { OggOpusDecoder } = await import('ogg-opus-decoder');
-  // The library documents `sampleRate` and an asynchronous `decode`; its types show neither.
+  // The library's types lack its documented `sampleRate`, and hide that `decode` is asynchronous.
   const options = { sampleRate, forceStereo: false };
   const decoder = new OggOpusDecoder(options);
   await decoder.ready;
   try {
-    const parts: Buffer[] = [];
-    let size = HEADER_BYTES;
-    for (let start = 0; start < ogg.length + SLICE_BYTES; start += SLICE_BYTES) {
-      const slice = ogg.subarray(start, start + SLICE_BYTES);
-      const { channelData } = await (slice.length > 0 ? decoder.decode(slice) : decoder.flush());
-      const part = toMono(channelData);
-      size += part.length;
-      if (size > MAX_MEDIA_BYTES) return 'too_long';
-      parts.push(part);
+    for (let start = 0; start < ogg.length; start += SLICE_BYTES) {
+      const decoded = decoder.decode(ogg.subarray(start, start + SLICE_BYTES));
+      yield (await Promise.resolve(decoded)).channelData;
     }
-    return Buffer.concat(parts);
+    yield (await decoder.flush()).channelData;
   } finally {
     decoder.free();
   }
 }
 
-function toMono(channels: Float32Array[]): Buffer {
-  const length = channels[0]?.length ?? 0;
-  const samples = Buffer.alloc(length * SAMPLE_BYTES);
-  for (let index = 0; index < length; index++) {
+function mixDown(channels: Float32Array[]): Int16Array {
+  return new Int16Array(channels[0]?.length ?? 0).map((_, index) => {
     const sum = channels.reduce((total, channel) => total + (channel[index] ?? 0), 0);
-    const level = Math.max(-1, Math.min(1, sum / channels.length));
-    samples.writeInt16LE(Math.round(level * 0x7fff), index * SAMPLE_BYTES);
-  }
-  return samples;
+    return Math.max(-1, Math.min(1, sum / channels.length)) * 0x7fff;
+  });
 }
 
 function wavHeader(dataBytes: number, sampleRate: number): Buffer {

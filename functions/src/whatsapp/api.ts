@@ -22,7 +22,7 @@ export interface WhatsAppApi {
   download(number: NumberAccess, mediaId: string): Promise<MediaFile | 'too_large'>;
   listTemplates(account: AccountAccess): Promise<ListedTemplate[]>;
   /** Succeeds only if the token may use the number. */
-  checkNumber(number: NumberAccess): Promise<z.infer<typeof profileSchema>>;
+  checkNumber(number: NumberAccess): Promise<unknown>;
 }
 
 interface Settings {
@@ -36,7 +36,7 @@ const META_FILE_ORIGIN = /^https:\/\/[\w.-]+\.(fbsbx\.com|fbcdn\.net|facebook\.c
 const DOWNLOAD_FAILED_CODE = 131052;
 
 const acceptanceSchema = z.object({ messages: z.tuple([z.object({ id: z.string() })]) });
-const profileSchema = z.object({ displayPhoneNumber: z.string(), verifiedName: z.string() });
+const fileSchema = z.object({ url: z.url(), mime_type: z.string(), file_size: z.coerce.number() });
 const neverConnectedSchema = z.object({
   cause: z.object({
     code: z.enum(['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'UND_ERR_CONNECT_TIMEOUT']),
@@ -81,28 +81,35 @@ export function createWhatsAppApi(settings: Settings): WhatsAppApi {
 
     download: (number, mediaId) =>
       call(number, async (client) => {
-        const { url, mimeType, fileSize } = await client.media.get({
-          mediaId,
-          phoneNumberId: number.id,
-        });
-        if (Number(fileSize) > MAX_MEDIA_BYTES) return 'too_large';
-        if (!mayReceiveToken(url, baseUrl)) throw new WhatsAppError(DOWNLOAD_FAILED_CODE);
+        const file = fileSchema.parse(
+          await lookUp(client, mediaId, { phone_number_id: number.id }),
+        );
+        if (file.file_size > MAX_MEDIA_BYTES) return 'too_large';
+        if (!mayReceiveToken(file.url, baseUrl)) throw new WhatsAppError(DOWNLOAD_FAILED_CODE);
 
-        const response = await client.fetch(url);
+        const response = await client.fetch(file.url);
         if (!response.ok) throw new WhatsAppError('unanswered');
-        return { mimeType, bytes: Buffer.from(await response.arrayBuffer()) };
+        return { mimeType: file.mime_type, bytes: Buffer.from(await response.arrayBuffer()) };
       }),
 
     listTemplates: (account) =>
       call(account, (client) => templatesFrom(client, account.businessAccountId)),
 
     checkNumber: (number) =>
-      call(number, async (client) => {
-        const query = { fields: 'display_phone_number,verified_name' };
-        const profile = await client.request('GET', number.id, { query, responseType: 'json' });
-        return profileSchema.parse(profile);
-      }),
+      call(number, (client) => lookUp(client, number.id, { fields: 'display_phone_number' })),
   };
+}
+
+/** One of Meta's objects, in Meta's own field names. */
+async function lookUp(
+  client: WhatsAppClient,
+  id: string,
+  query: Record<string, string>,
+): Promise<unknown> {
+  const response = await client.request('GET', id, { query });
+  const body: unknown = await response.json();
+  if (!response.ok) throw GraphApiError.fromResponse(response, body);
+  return body;
 }
 
 async function templatesFrom(

@@ -194,7 +194,7 @@ function detailsOf(message: MetaMessage, name: string): Details | null {
   if (reaction)
     return { kind: 'reaction', wamid: reaction.message_id, emoji: reaction.emoji || null };
   if (revoke) return { kind: 'deletion', wamid: revoke.original_message_id };
-  if (system) {
+  if (system && message.type === 'system') {
     const newAddress = { phone: system.wa_id, whatsappUserId: system.user_id };
     return system.wa_id || system.user_id ? { kind: 'number_change', wamid: id, newAddress } : null;
   }

@@ -1,0 +1,82 @@
+// What a visitor can do, joined to the store, their browser's storage and the polling.
+import { detectLanguage } from '../../domain/language';
+import type { Api } from './api';
+import { changeOutbox, exchange, fetchEarlier, removeUnsent, setRefusal } from './exchange';
+import { pollDelayMs, repeat } from './polling';
+import { createChatStore, type Store } from './state';
+import { randomHex, type ChatStorage, type TabState, type Unsent } from './storage';
+
+export interface Chat extends Pick<Store, 'get' | 'watch'> {
+  setOpen(open: boolean): void;
+  switchLanguage(): void;
+  setDraft(draft: string): void;
+  /** Resolves once the browser has stored the message. From then on it cannot be lost. */
+  send(content: Partial<Pick<Unsent, 'body' | 'choiceId' | 'photo'>>): Promise<void>;
+  retry(id: string): Promise<void>;
+  remove(id: string): Promise<void>;
+  showEarlier(): Promise<void>;
+  loadPhoto(id: string): Promise<Blob>;
+}
+
+export function startChat(api: Api, storage: ChatStorage): Chat {
+  const store = createChatStore(storage.readTab());
+  const session = { api, storage, store };
+
+  let activeAtMs = Date.now();
+  let lastMessageId: string | undefined;
+  store.watch(({ messages }) => {
+    if (messages.at(-1)?.id !== lastMessageId) activeAtMs = Date.now();
+    lastMessageId = messages.at(-1)?.id;
+  });
+
+  const nextDelayMs = (): number =>
+    pollDelayMs({
+      open: store.get().open,
+      hidden: document.hidden,
+      quietMs: Date.now() - activeAtMs,
+    });
+  const pollNow = repeat(() => exchange(session), nextDelayMs);
+  document.addEventListener('visibilitychange', pollNow);
+  window.addEventListener('online', pollNow);
+  pollNow();
+
+  function changeTab(change: Partial<TabState>): void {
+    activeAtMs = Date.now();
+    store.set(change);
+    storage.saveTab(store.get());
+  }
+
+  return {
+    ...store,
+    setOpen(open) {
+      changeTab({ open });
+      pollNow();
+    },
+    switchLanguage: () => changeTab({ language: store.get().language === 'ar' ? 'en' : 'ar' }),
+    setDraft: (draft) => changeTab({ draft }),
+    async send({ body = null, choiceId = null, photo = null }) {
+      const language = detectLanguage(body ?? '') ?? store.get().language;
+      const message = {
+        id: `web_${randomHex(16)}`,
+        body,
+        choiceId,
+        photo,
+        language,
+        refusal: null,
+      };
+      await changeOutbox(session, (outbox) => [...outbox, message]);
+      pollNow();
+    },
+    retry: (id) => setRefusal(session, id, null).then(pollNow),
+    remove: (id) => removeUnsent(session, id),
+    showEarlier: () => fetchEarlier(session),
+    async loadPhoto(id) {
+      const visitor = await storage.readVisitor();
+      if (!visitor) throw new Error('This browser no longer holds the key to the chat.');
+      const unsent = visitor.outbox.find((message) => message.id === id)?.photo;
+      return unsent
+        ? new Blob([unsent.bytes], { type: unsent.type })
+        : api.readPhoto(visitor.secret, id);
+    },
+  };
+}

@@ -3,20 +3,26 @@ import express from 'express';
 
 import { BACKEND_PORTS, FUNCTIONS_URL, WEBHOOK_URL } from '../addresses';
 import { runSweep } from '../backend/functions';
+import { dealerSiteRoutes } from '../dealerSite/routes';
 import type { DemoTenant } from '../demo/seed';
 import { serve, type Served } from '../serve';
 import { DEV_SETTINGS } from '../settings';
 import type { SmtpStandIn } from '../standIns/smtp';
 import type { WhatsAppStandIn } from '../standIns/whatsapp';
+import { customerRoutes } from './customerRoutes';
+import { pageRoutes } from './pageRoutes';
 
 interface DeskParts {
-  smtp: SmtpStandIn;
+  smtp: Pick<SmtpStandIn, 'mailbox'>;
   whatsapp: WhatsAppStandIn;
   tenants: DemoTenant[];
 }
 
 /** It starts last, so an answer from it means that everything else is ready. */
-export function startDesk({ smtp, whatsapp, tenants }: DeskParts): Promise<Served> {
+export async function startDesk(
+  { smtp, whatsapp, tenants }: DeskParts,
+  port = BACKEND_PORTS.desk,
+): Promise<Served> {
   const demo = {
     functionsUrl: FUNCTIONS_URL,
     webhookUrl: WEBHOOK_URL,
@@ -30,6 +36,9 @@ export function startDesk({ smtp, whatsapp, tenants }: DeskParts): Promise<Serve
     .post('/api/sweep', async (_request, response) => {
       await runSweep();
       response.json({ status: 'done' });
-    });
-  return serve(app, BACKEND_PORTS.desk);
+    })
+    .use('/api/customer', customerRoutes(whatsapp))
+    .use('/dealer', dealerSiteRoutes())
+    .use(await pageRoutes());
+  return serve(app, port);
 }

@@ -95,7 +95,6 @@ export async function aTestServer(facts?: CompanyFacts) {
   toClose.push(async () => {
     await whatsapp.close();
     await http.close();
-    await db.terminate();
     await deleteApp(app);
   });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MONDAY_MORNING, rehearse } from '../../../bench/agent/rehearsal';
 import { TUNED_ARABIC } from '../../../bench/agent/sets/tunedArabic';

@@ -129,6 +129,20 @@ describe('outcomes', () => {
     ]);
   });
 
+  it('goes on to the read-back once a web visitor has left a number', async () => {
+    const test = await aTestServer();
+    const visitor = await anAgentChat(test);
+    await test.company.changeChat(visitor.chat, { channel: 'webchat', hasPhone: false });
+    await visitor.writes(OIL_CHANGE);
+    await test.company.changeChat(visitor.chat, { hasPhone: true });
+
+    await visitor.writes('50 123 4567');
+
+    expect((await visitor.agentReplies()).at(-1).body).toMatch(
+      /^Thanks, noted[\s\S]*Shall I book this/,
+    );
+  });
+
   it('stores the consent that follows a lead', async () => {
     const test = await aTestServer({ tenant: { paidFeatures: { reactivation: true } } });
     const customer = await anAgentChat(test);

@@ -6,7 +6,7 @@ import { jobsAskedFor } from './jobs';
 
 const YES_OR_NO: Partial<Record<Question, { yes: Intent; no: Intent }>> = {
   confirm: { yes: 'confirm', no: 'change' },
-  change: { yes: 'carry_on', no: 'cancel' },
+  change: { yes: 'carry_on', no: 'carry_on' },
   budget: { yes: 'carry_on', no: 'skip' },
   photos: { yes: 'carry_on', no: 'skip' },
   phone: { yes: 'carry_on', no: 'skip' },
@@ -60,8 +60,9 @@ export function inContext(reading: Reading, dialogue: Dialogue, setting: Setting
 function altersBooking(reading: Reading, { stored }: Dialogue, { location }: Setting): boolean {
   const booking = stored.at(-1);
   if (booking?.type !== 'appointment') return false;
-  if (means(reading, 'hours', 'purchase', 'test_drive', 'valuation') || reading.cars.length > 0)
+  if (means(reading, 'hours', 'purchase', 'test_drive', 'valuation') || reading.cars.length > 0) {
     return false;
+  }
 
   const { date, time, redo } = reading.stated;
   const { startsAt } = booking.fields;

@@ -172,7 +172,7 @@ describe('the read-back', () => {
     },
   );
 
-  it.each(['no', 'not ok', 'yes but at 5', 'yes, but wait', 'ok how much is it?'])(
+  it.each(['no', 'not ok', 'yes but at 5', 'yes, but wait', 'ok how much is it?', 'are you sure?'])(
     'stores nothing on "%s"',
     async (answer) => {
       expect((await play([OIL_CHANGE, answer])).outcome).toBeNull();

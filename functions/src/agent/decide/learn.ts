@@ -58,7 +58,8 @@ function learnOwnCar({ make, model }: Car, reading: Reading, details: Details): 
 /** A figure that no outcome could hold is left out, so it is asked for again. */
 function learnAmounts({ stated }: Reading, dialogue: Dialogue): Partial<Details> {
   const [job] = dialogue.jobs;
-  const amount = wasAsked(dialogue, 'year', 'phone') ? undefined : stated.amount;
+  const isFailedAnswer = wasAsked(dialogue, 'year', 'phone') && !stated.year;
+  const amount = isFailedAnswer ? undefined : stated.amount;
   const budget = stated.budget ?? (job === 'lead' ? amount : undefined);
   const mileage = stated.mileage ?? (job === 'valuation' ? amount : undefined);
   return known({

@@ -56,8 +56,9 @@ function noteConsent(decision: Decision, reading: Reading): Decision {
       'optedOut',
     );
   }
-  if (means(reading, 'opt_in'))
+  if (means(reading, 'opt_in')) {
     return withRemark({ ...decision, marketing: 'opted_in' }, 'optedIn');
+  }
   return means(reading, 'maybe_opt_out') ? { ...decision, question: 'optOut' } : decision;
 }
 
@@ -73,8 +74,9 @@ function steerJobs(
   { location, customerName }: Situation,
 ): Decision {
   const [inHand] = decision.dialogue.jobs;
-  if (inHand && means(reading, 'cancel'))
+  if (inHand && means(reading, 'cancel')) {
     decision = withRemark(endJob(decision, inHand), 'dropped');
+  }
 
   let wanted = jobsAskedFor(reading).filter((job) => job !== inHand);
   if (means(reading, 'change_appointment', 'emergency', 'complaint', 'opt_out')) wanted = [];
@@ -102,8 +104,9 @@ function noteDetails(decision: Decision, reading: Reading, { facts }: Situation)
   const { wantedMake: make, wantedModel: model = null } = learned;
   const isUnlisted =
     make && facts.models.length > 0 && listedModels({ make, model }, facts.models).length === 0;
-  if (isUnlisted && !means(reading, 'price', 'models'))
+  if (isUnlisted && !means(reading, 'price', 'models')) {
     decision = withRemark(decision, 'notListed');
+  }
 
   if (wasAsked(dialogue, 'wantedCar') && means(reading, 'skip') && !make) {
     return withRemark({ ...decision, question: 'askTeam' }, 'teamAdvises');
@@ -132,8 +135,9 @@ function followReadBack(
     return withDetails(withDialogue(decision, { skipped }), FORGOTTEN_TO_REDO[question] ?? {});
   }
   if (!wasAsked(before, 'confirm')) return decision;
-  if (means(reading, 'change') && decision.dialogue.jobs[0] === job)
+  if (means(reading, 'change') && decision.dialogue.jobs[0] === job) {
     return { ...decision, question: 'change' };
+  }
   if (!means(reading, 'confirm')) return decision;
   if (situation.isSlotLost) return withRemark(decision, 'slotLost');
 
@@ -169,19 +173,23 @@ function reactToNothingNew(
   situation: Situation,
 ): Decision {
   const isIdle = before.jobs.length === 0;
-  if (means(reading, 'gave_phone'))
+  if (means(reading, 'gave_phone') || (wasAsked(before, 'phone') && situation.isReachable)) {
     return withRemark(decision, situation.isReachable ? 'noted' : 'badPhone');
-  if (means(reading, 'carry_on', 'cancel'))
+  }
+  if (means(reading, 'carry_on', 'cancel')) {
     return isIdle ? withRemark(decision, 'anyTime') : decision;
+  }
   if (means(reading, 'thanks')) return isIdle ? withRemark(decision, 'welcome') : decision;
-  if (isIdle && before.stored.length > 0 && means(reading, 'confirm'))
+  if (isIdle && before.stored.length > 0 && means(reading, 'confirm')) {
     return withRemark(decision, 'alreadyStored');
+  }
 
   const isUnderstood = means(reading, 'greeting', 'confirm') || jobsAskedFor(reading).length > 0;
   if (isUnderstood || situation.wasHandedBack) return decision;
 
   const misses = before.misses + 1;
-  if (misses >= MISSES_BEFORE_HANDOVER)
+  if (misses >= MISSES_BEFORE_HANDOVER) {
     return { ...decision, handover: { reason: 'not_understood', priority: 'normal' } };
+  }
   return withRemark(withDialogue(decision, { misses }), 'notUnderstood');
 }

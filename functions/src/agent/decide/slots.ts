@@ -31,8 +31,9 @@ export function matchWish(
   const onFirstDate = free.filter((slot) => localDate(slot, timeZone) === firstDate);
   const isDayUnavailable = date !== null && date !== firstDate;
   const clock = time ?? (dayPart && MIDDLE_OF[dayPart]);
-  if (!clock)
+  if (!clock) {
     return { offers: spread(onFirstDate), remark: isDayUnavailable ? 'dayUnavailable' : null };
+  }
 
   const distanceMs = (slot: Date): number =>
     Math.abs(sinceMidnightMs(localTime(slot, timeZone)) - sinceMidnightMs(clock));

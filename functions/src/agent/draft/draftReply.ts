@@ -110,8 +110,9 @@ function sayTimeCheck(
     means(reading, 'hours', 'thanks') ||
     reason === 'emergency' ||
     reason === 'complaint'
-  )
+  ) {
     return null;
+  }
   const when = time ? voice.texts.dayAndTime(voice.day(date), voice.clock(time)) : voice.day(date);
   return DRAFT_TEXTS[voice.language].checkingTime(when);
 }
@@ -124,8 +125,9 @@ function sayNextStep(subject: Brief | undefined, basis: Basis, voice: Voice): st
 
   if (job === 'lead') {
     const lead = subject?.type === 'lead' ? subject.fields : {};
-    if (means(reading, 'test_drive') || lead.interest === 'test_drive')
+    if (means(reading, 'test_drive') || lead.interest === 'test_drive') {
       return texts.nextSteps.test_drive;
+    }
     return lead.model || reading.cars.length > 0
       ? texts.nextSteps.purchase
       : voice.texts.questions.wantedCar;

@@ -44,8 +44,6 @@ export const ENGLISH = {
     ownCar: 'What car is it? Tell me the make, model and year.',
     serviceType: 'What does the car need?',
     day: 'Which day suits you? Pick one, or type a day and time.',
-    year: 'What year is the car?',
-    mileage: 'How many kilometres has it done?',
     photos: 'Please send a few photos of the car, or skip this step.',
     phone: 'What phone number can the team reach you on?',
     change: 'What would you like to change?',
@@ -56,6 +54,8 @@ export const ENGLISH = {
     optOut: 'Would you like us to stop sending you follow-ups and offers?',
   } satisfies Partial<Record<Question, string>>,
   askModelOf: (make: string): string => `Which ${make} model is it?`,
+  askYearOf: (car: string): string => `What year is your ${car}?`,
+  askMileageOf: (car: string): string => `How many kilometres has your ${car} done?`,
   askBudget: (currency: string): string => `Roughly what is your budget, in ${currency}?`,
   askSlot: (day: string): string => `These times are free on ${day}. Which suits you?`,
   askConsent: (company: string): string =>

@@ -14,11 +14,16 @@ export function sayQuestion(
   const { texts } = voice;
   const { details } = dialogue;
   const [job] = dialogue.jobs;
+  const car = carName(details.make, details.model) ?? '';
   switch (question) {
     case null:
       return null;
     case 'ownCar':
-      return details.make ? texts.askModelOf(details.make) : texts.questions.ownCar;
+      return car ? texts.askModelOf(car) : texts.questions.ownCar;
+    case 'year':
+      return texts.askYearOf(car);
+    case 'mileage':
+      return texts.askMileageOf(car);
     case 'budget':
       return texts.askBudget(voice.currency);
     case 'slot':

@@ -1,11 +1,11 @@
 // Reads the day that a message names. Dialect is put into English, which chrono then dates.
-import { casual, GB } from 'chrono-node/en';
+import { casual, GB, type ParsedResult } from 'chrono-node/en';
 
 import { addDays } from '../../../../domain/localTime';
 import { DATE_MARKS, DAY_WORDS, MONTH_WORDS, SPAN_WORDS } from './data/timeWords';
 import { numeralAt } from './numbers';
-import { findPhrases, isDenied, phraseAt, phraseBefore, phraseTable } from './phrases';
-import type { Word } from './words';
+import { findPhrases, isDenied, phraseAt, phraseBefore, phraseTable, type Span } from './phrases';
+import { contentOf, type Word } from './words';
 
 const dayWords = phraseTable(DAY_WORDS);
 const monthWords = phraseTable(MONTH_WORDS);
@@ -18,8 +18,13 @@ const NUMERIC_DATE = /^\d+[/-]\d/;
 const GAP = '|';
 const LONGEST_WAIT_FOR_A_DAY_OF_MONTH = 62;
 
-export function isAfterDayWord(words: Word[], index: number): boolean {
-  return phraseBefore(dayWords, words, index) !== null;
+/** As in "Sunday 10" or "5 tomorrow". */
+export function isBesideDayWord(words: Word[], { start, end }: Span): boolean {
+  const isInDigits = /^\d/.test(words[start]?.text ?? '');
+  return (
+    phraseBefore(dayWords, words, start) !== null ||
+    (isInDigits && phraseAt(dayWords, words, end) !== null)
+  );
 }
 
 /** The number here belongs to a date, as in "12 January", "the 12th" or "in 3 days". */
@@ -39,32 +44,45 @@ function isMarkedAsDay(words: Word[], index: number): boolean {
   );
 }
 
-/** `YYYY-MM-DD`. Times must have been blanked out of `words`. */
-export function findDate(words: Word[], today: string): string | undefined {
-  const english = toEnglish(words);
-  const isNextWeek = findPhrases(dateMarks, words).some(({ meaning }) => meaning === 'nextWeek');
-  const nextSunday = firstDay(addDays(today, 1), (date) => date.getUTCDay() === 0);
+/**
+ * `YYYY-MM-DD`. Times must have been blanked out of `words`.
+ * `isExpected` says that a day was asked for, so a bare "27" is one.
+ */
+export function findDate(words: Word[], today: string, isExpected: boolean): string | undefined {
+  const days = parseDays(toEnglish(words), today);
+  const dated = days.findLast((day) => day.isCertain('day'));
+  if (dated) return dated.date().toISOString().slice(0, 10);
 
+  const periodStart = startOfPeriodNamed(words, today);
+  const takesBareNumber = isExpected && contentOf(words).length === 0;
+  const dayOfMonth = words.findLast(
+    (word, index) => /^\d\d?$/.test(word.text) && (takesBareNumber || isMarkedAsDay(words, index)),
+  );
+  if (dayOfMonth) {
+    return firstDay(periodStart ?? today, (date) => date.getUTCDate() === Number(dayOfMonth.text));
+  }
+
+  const weekday = days.findLast((day) => day.isCertain('weekday'))?.get('weekday');
+  if (weekday === undefined) return periodStart;
+  // Someone who means today says "today", so a weekday is looked for from tomorrow on.
+  return firstDay(periodStart ?? addDays(today, 1), (date) => date.getUTCDay() === weekday);
+}
+
+/** The first day of "next week", which is a Sunday, or of "next month". */
+function startOfPeriodNamed(words: Word[], today: string): string | undefined {
+  const marks = findPhrases(dateMarks, words).map((mark) => mark.meaning);
+  const tomorrow = addDays(today, 1);
+  if (marks.includes('nextWeek')) return firstDay(tomorrow, (date) => date.getUTCDay() === 0);
+  if (marks.includes('nextMonth')) return firstDay(tomorrow, (date) => date.getUTCDate() === 1);
+  return undefined;
+}
+
+function parseDays(english: string, today: string): ParsedResult['start'][] {
+  if (!/[a-z/-]/.test(english)) return [];
   // The region writes the day first, but only chrono's default locale reads "January 12".
   const parser = /\d[/-]\d/.test(english) ? GB : casual;
   const reference = { instant: new Date(`${today}T12:00:00Z`), timezone: 0 };
-  const found = /[a-z/-]/.test(english)
-    ? parser.parse(english, reference, { forwardDate: true }).map((result) => result.start)
-    : [];
-
-  const dated = found.findLast((day) => day.isCertain('day'));
-  if (dated) return dated.date().toISOString().slice(0, 10);
-
-  const dayOfMonth = words.findLast(
-    (word, index) => /^\d\d?$/.test(word.text) && isMarkedAsDay(words, index),
-  );
-  if (dayOfMonth) return firstDay(today, (date) => date.getUTCDate() === Number(dayOfMonth.text));
-
-  // Someone who means today says "today", so a weekday is looked for from tomorrow on.
-  const weekday = found.findLast((day) => day.isCertain('weekday'))?.get('weekday');
-  const from = (isNextWeek && nextSunday) || addDays(today, 1);
-  if (weekday !== undefined) return firstDay(from, (date) => date.getUTCDay() === weekday);
-  return isNextWeek ? nextSunday : undefined;
+  return parser.parse(english, reference, { forwardDate: true }).map((result) => result.start);
 }
 
 function firstDay(from: string, fits: (date: Date) => boolean): string | undefined {

@@ -75,7 +75,7 @@ export function findingsIn(
     cars: namedCars(words, cars),
     stated: known({
       ...findFigures(timeless, Number(today.slice(0, 4))),
-      date: findDate(timeless, today),
+      date: findDate(timeless, today, wasAsked(expectation, 'day')),
       time: times.findLast(isMeant)?.meaning,
       dayPart: findDayPart(prose),
       serviceType: Object.keys(SERVICE_WORDS).find((type) =>

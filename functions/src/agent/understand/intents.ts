@@ -1,7 +1,7 @@
 // Turns the findings of a message into intents: by the rules first, then by the nearest example.
 import type { Job } from '../dialogue';
 import type { Intent } from '../reading';
-import { LAST_RESORTS, RULES, type Cue, type Rule } from './data/rules';
+import { LAST_RESORTS, RULES, type Cue, type Rules } from './data/rules';
 import type { Findings } from './findings';
 import { nearestExample } from './nearestExample';
 import { contentOf } from './words';
@@ -33,7 +33,7 @@ export function intentsOf(findings: Findings, job: Job | undefined): Intent[] {
 }
 
 function intentsByRule(
-  rules: Rule[],
+  rules: Rules,
   { words, unexplained, cues, cars, stated }: Findings,
   job: Job | undefined,
 ): Intent[] {
@@ -50,14 +50,18 @@ function intentsByRule(
     inValuation: job === 'valuation',
     wordless: words.every((word) => !/[\p{L}\d]/u.test(word.text)),
     unknownWord: contentOf(unexplained).length > 0,
+    opensWithYes: cues.some(({ meaning, start }) => meaning === 'yes' && start === 0),
     short: contentOf(words).length <= 2,
     alone:
       contentOf(unexplained).length === 0 &&
       [...spoken].filter((cue) => !COURTESIES.includes(cue)).length === 1,
   };
   const holds = (cue: Cue): boolean => found[cue] ?? spoken.has(cue);
-  const fired = rules.filter(
-    ({ when, unless = [] }) => when.some((all) => all.every(holds)) && !unless.some(holds),
+  const intents = Object.keys(rules) as Intent[];
+  return intents.filter((intent) =>
+    rules[intent]?.some(
+      ({ all = [], any, unless = [] }) =>
+        all.every(holds) && (any?.some(holds) ?? true) && !unless.some(holds),
+    ),
   );
-  return [...new Set(fired.map((rule) => rule.intent))];
 }

@@ -17,7 +17,7 @@ const labels = phraseTable(NUMBER_LABELS);
 
 /** One number in digits, or one number word. */
 export function numeralAt(words: Word[], start: number): Match<number> | null {
-  const digits = (words[start]?.text ?? '').replace(/[,.٬، ](?=\d{3})/g, '').replace('٫', '.');
+  const digits = (words[start]?.text ?? '').replace(/,|[.٬، ](?=\d{3})/g, '').replace('٫', '.');
   if (/^\d+(\.\d+)?$/.test(digits)) return { start, end: start + 1, meaning: Number(digits) };
   const word = phraseAt(numberWords, words, start);
   return word && { ...word, meaning: Number(word.meaning) };

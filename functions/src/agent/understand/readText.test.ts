@@ -35,6 +35,7 @@ describe('times', () => {
     ['الساعة ٥ إلا ربع', '16:45'],
     ['٨ بالليل', '20:00'],
     ['at 3', '15:00'],
+    ['can you do 5 tomorrow', '17:00'],
     ['9.30 a.m.', '09:30'],
     ['half past two', '14:30'],
     ['18:00', '18:00'],
@@ -119,6 +120,8 @@ describe('intents', () => {
     ['العربية مبتدورش', 'emergency'],
     ['the steering feels very heavy', 'service'],
     ['had an accidnet', 'emergency'],
+    ['مفيش خصم؟', 'discount'],
+    ['مافي تقسيط؟', 'finance'],
   ])('reads "%s" as %s', (text, intent) => {
     expect(read(text).intents).toContain(intent);
   });

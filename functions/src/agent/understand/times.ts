@@ -1,7 +1,7 @@
 // Reads the time of day: "4:30pm", "الساعة خمس ونص", "tomorrow morning".
 import type { DayPart } from '../dialogue';
 import { BEFORE_HOUR, DAY_PART_WORDS, MERIDIEM_WORDS, MINUTE_WORDS } from './data/timeWords';
-import { isAfterDayWord, isDayOfMonth } from './dates';
+import { isBesideDayWord, isDayOfMonth } from './dates';
 import { numeralAt } from './numbers';
 import { findPhrases, isDenied, phraseAt, phraseBefore, phraseTable, type Match } from './phrases';
 import { contentOf, type Word } from './words';
@@ -53,8 +53,8 @@ function timeAt(
   const isLikely =
     lead !== null ||
     phraseAt(dayParts, words, end) !== null ||
-    (!isSpelled &&
-      (phraseBefore(dayParts, words, start) !== null || isAfterDayWord(words, start))) ||
+    isBesideDayWord(words, clock) ||
+    (!isSpelled && phraseBefore(dayParts, words, start) !== null) ||
     (takesBareHour && (!isSpelled || words.length === 1));
   const isOtherNumber =
     isDayOfMonth(words, start) || (numeralAt(words, end)?.meaning ?? 0) === 1000;
@@ -71,8 +71,14 @@ function clockAt(words: Word[], start: number): Match<number> | null {
   const [, hour, minute] = /^([01]?\d|2[0-3])[:.]([0-5]\d)$/.exec(words[start]?.text ?? '') ?? [];
   if (hour) return { start, end: start + 1, meaning: Number(hour) * 60 + Number(minute) };
   const numeral = numeralAt(words, start);
-  if (!numeral || !Number.isInteger(numeral.meaning) || numeral.meaning < 1 || numeral.meaning > 23)
+  if (
+    !numeral ||
+    !Number.isInteger(numeral.meaning) ||
+    numeral.meaning < 1 ||
+    numeral.meaning > 23
+  ) {
     return null;
+  }
   return { ...numeral, meaning: numeral.meaning * 60 };
 }
 

@@ -61,6 +61,9 @@ function readChoice({ choiceId, body }: Message, prompt: Heard['prompt']): Readi
 /** What a message carries besides its text. */
 function readContent(chat: ChatKey, { id, attachment, place, unsupported }: Message): Reading {
   if (attachment?.kind === 'image') return readingOf({ photos: [mediaPath(chat, id)] });
-  if (attachment?.kind === 'sticker') return readingOf({ intents: ['greeting'] });
+  // WhatsApp sends `request_welcome` when someone has merely opened the chat.
+  if (attachment?.kind === 'sticker' || unsupported === 'request_welcome') {
+    return readingOf({ intents: ['greeting'] });
+  }
   return readingOf({ intents: (attachment ?? place ?? unsupported) ? ['unreadable'] : [] });
 }

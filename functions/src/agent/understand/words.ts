@@ -12,7 +12,7 @@ export interface Word {
 
 const TOKEN = new RegExp(
   [
-    /\d{1,3}(?:[,.٬،]\d{3}| 000)+(?!\d)/u, // 85,000
+    /\d{1,3}(?:(?:,\d\d)?[,.٬،]\d{3}| 000)+(?!\d)/u, // 85,000 and the Indian 1,20,000
     /\d{1,4}[/-]\d{1,2}[/-]\d{1,4}|\d{1,2}\/\d{1,2}(?!\d)/u, // 2027-01-12, 12/1
     /\d+[.:٫]\d{1,2}(?!\d)/u, // 4:30, 1.5
     /\d+(?=(?:kms?|k|[ap]m|m|st|nd|rd|th|ish|aed|sar|dhs?|miles)\b)/u, // the number of 85k

@@ -40,7 +40,10 @@ export const NUMBER_WORDS = {
   1000: 'k, thousand, grand, الف, الاف, تالاف, ك, alf',
   2000: 'الفين, الفان',
   100_000: 'lakh',
+  250_000: 'quarter million, quarter of a million, ربع مليون',
+  500_000: 'half million, half a million, نص مليون, نصف مليون',
   1_000_000: 'm, million, مليون, ملايين',
+  1_500_000: 'مليون ونص, مليون ونصف',
 };
 
 /** Written right beside the number. */

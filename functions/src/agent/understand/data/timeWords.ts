@@ -2,12 +2,16 @@
 
 /** Each key is the English that the date parser is given. */
 export const DAY_WORDS = {
-  today: `today, tonight, this morning, this afternoon, this evening, elyom, alyoum, lyom, enaharda,
+  today: `today, tonight, this morning, this afternoon, this evening, elyom, alyoum, lyom,
+    enaharda,
     اليوم, النهارده, انهارده, النهاردا, الليله`,
-  tomorrow: `tomorrow, tmrw, tmr, tomoro, 2moro, tmrow, bokra, bukra, bokrah, bacher, bachir, baker,
+  tomorrow: `tomorrow, tmrw, tmr, tomoro, 2moro, tmrow, bokra, bukra, bokrah, bacher, bachir,
+    baker,
     باجر, باكر, باچر, بكره, بكرا, بكرى, غدا, الغد`,
-  'in 2 days': `day after tomorrow, after tomorrow, ba3d bokra, ba3d bukra,
-    بعد باجر, بعد باكر, عقب باجر, عقب باكر, بعد بكره, بعد بكرا, بعد غد, ورا باجر, بعد يومين, عقب يومين`,
+  'in 2 days': `day after tomorrow, after tomorrow, ba3d bokra, ba3d bukra, day after,
+    day after tmrw,
+    بعد باجر, بعد باكر, عقب باجر, عقب باكر, بعد بكره, بعد بكرا, بعد غد, ورا باجر, بعد يومين,
+    عقب يومين, بعد الغد`,
   'in 7 days': 'in a week, after a week, بعد اسبوع, عقب اسبوع, كمان اسبوع',
   'in 14 days': 'in a fortnight, بعد اسبوعين, عقب اسبوعين, كمان اسبوعين',
   sunday: 'sunday, sun, el7ad, el a7ad, الاحد, يوم الحد, الحد الجاي, يوم احد',
@@ -43,7 +47,9 @@ export const SPAN_WORDS = {
 };
 
 export const DATE_MARKS = {
-  nextWeek: `next week, الاسبوع الجاي, الاسبوع الياي, الاسبوع القادم, الاسبوع المقبل, الاسبوع اللي جاي`,
+  nextWeek: `next week,
+    الاسبوع الجاي, الاسبوع الياي, الاسبوع القادم, الاسبوع المقبل, الاسبوع اللي جاي`,
+  nextMonth: 'next month, الشهر الجاي, الشهر الياي, الشهر القادم, الشهر المقبل',
   beforeDayOfMonth: 'on the, تاريخ, يوم',
   afterDayOfMonth: 'st, nd, rd, th',
 };
@@ -59,12 +65,13 @@ export const DAY_PART_WORDS = {
   evening: `evening, night, tonight, after work, belil, bel leil,
     مساء, مسا, مساءا, المغرب, العشا, العشاء, الليل, الليله, ليلا, المسويه, العشيه`,
   greeting: `good morning, good afternoon, good evening, good night,
-    صباح الخير, صباح النور, صباح الفل, صباح الورد, مساء الخير, مسا الخير, مساء النور, مساء الفل, مساء الورد`,
+    صباح الخير, صباح النور, صباح الفل, صباح الورد, مساء الخير, مسا الخير, مساء النور, مساء الفل,
+    مساء الورد`,
 };
 
 export const BEFORE_HOUR = {
-  at: `at, @, around, about, by, after, make it, sa3a, elsa3a, الساعه, ساعه, حوالي, خليها, خله, خليه,
-    ع, على`,
+  at: `at, @, around, about, by, after, make it, sa3a, elsa3a,
+    الساعه, ساعه, حوالي, خليها, خله, خليه, ع, على`,
   30: 'half past',
   15: 'quarter past',
   '-15': 'quarter to',
@@ -72,7 +79,7 @@ export const BEFORE_HOUR = {
 
 export const MINUTE_WORDS = {
   0: 'oclock, o clock, ish, sharp, تماما',
-  15: 'fifteen, وربع, و ربع',
+  15: 'fifteen, والربع, وربع, و ربع',
   20: 'وثلث, وتلت, و ثلث',
   30: 'thirty, w nos, we nos, ونص, و نص, ونصف, و نصف, والنصف',
   45: 'forty five',

@@ -1,6 +1,5 @@
-// Fills a conversation's page while its data is on the way, out of reach, or refused.
+// Fills a page while its data is on the way, out of reach, or refused.
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useServerInReach } from '../hooks/useWorkplace';
 import { EmptyState, ErrorState, LoadingState } from './PageState';
@@ -8,12 +7,12 @@ import { EmptyState, ErrorState, LoadingState } from './PageState';
 interface Props {
   hasFailed: boolean;
   onRetry: () => void;
+  offlineMessage: string;
 }
 
-export function AwaitingData({ hasFailed, onRetry }: Props): ReactElement {
-  const { t } = useTranslation();
+export function AwaitingData({ hasFailed, onRetry, offlineMessage }: Props): ReactElement {
   const isServerInReach = useServerInReach();
   if (hasFailed) return <ErrorState onRetry={onRetry} />;
   if (isServerInReach) return <LoadingState />;
-  return <EmptyState icon="cloud-offline-outline" message={t('conversation.notSaved')} />;
+  return <EmptyState icon="cloud-offline-outline" message={offlineMessage} />;
 }

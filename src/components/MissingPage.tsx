@@ -1,5 +1,6 @@
 // Stands in for a whole screen whose document has not come, or no longer exists.
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Live } from '../hooks/useLive';
 import { AwaitingData } from './AwaitingData';
@@ -14,13 +15,18 @@ interface Props {
 }
 
 export function MissingPage({ title, goneMessage, document }: Props): ReactElement {
+  const { t } = useTranslation();
   return (
     <Screen>
       <TopBar title={title} />
       {document.data === null ? (
         <EmptyState icon="file-tray-outline" message={goneMessage} />
       ) : (
-        <AwaitingData hasFailed={document.error !== null} onRetry={() => void document.refresh()} />
+        <AwaitingData
+          offlineMessage={t('conversation.notSaved')}
+          hasFailed={document.error !== null}
+          onRetry={() => void document.refresh()}
+        />
       )}
     </Screen>
   );

@@ -67,7 +67,11 @@ function OpenConversation({
             onLoadOlder={thread.loadOlder}
           />
         ) : (
-          <AwaitingData hasFailed={thread.hasFailed} onRetry={thread.retry} />
+          <AwaitingData
+            offlineMessage={t('conversation.notSaved')}
+            hasFailed={thread.hasFailed}
+            onRetry={thread.retry}
+          />
         )}
         <TakeOverBar
           conversation={conversation}

@@ -23,7 +23,7 @@ async function tapFromInbox({ tap }: Stage, ...taps: Words[]): Promise<void> {
 /** Resolves to the id of the thread's company. */
 async function openFullThread(stage: Stage, name: ThreadName, ...taps: Words[]): Promise<string> {
   const lead = await storeFullThread(name, stage.language);
-  await stage.page.goto(new URL(`/?as=${lead.id}`, stage.page.url()).href);
+  await stage.signInAs(lead.id);
   await tapFromInbox(stage, CUSTOMER, ...taps);
   return lead.tenantId;
 }
@@ -54,7 +54,7 @@ const threadScenes: Scene[] = [
   inFullThread('conversation-changes', 'changes'),
   inFullThread('conversation-missing', 'missing'),
   inFullThread('conversation-failures', 'failures'),
-  inFullThread('conversation-photo', 'media', thread.kind.image),
+  inFullThread('conversation-photo', 'media', inbox.kind.image),
   {
     name: 'conversation-offline',
     async arrange(stage) {

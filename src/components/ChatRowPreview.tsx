@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { agentNameIn } from '../../domain/company';
 import type { Conversation, Preview } from '../../domain/conversation';
+import { firstNameOf } from '../../domain/firstName';
 import { useSession } from '../hooks/useSession';
 import { useCompany } from '../hooks/useWorkplace';
 import { useLanguage } from '../i18n/useLanguage';
@@ -42,7 +43,8 @@ export function ChatRowPreview({ conversation, tone }: Props): ReactElement | nu
     if (author === 'agent') return agentNameIn(tenant, language);
     if (author !== 'staff') return null;
     if (staffId === userId) return t('inbox.author.you');
-    return staffId === assigneeId ? assigneeName : t('inbox.author.team');
+    if (staffId === assigneeId && assigneeName !== null) return firstNameOf(assigneeName);
+    return t('inbox.author.team');
   }
 
   const { kind, text } = preview;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { agentNameIn } from '../../domain/company';
 import type { Conversation } from '../../domain/conversation';
+import { firstNameOf } from '../../domain/firstName';
 import { isReplyOwed } from '../../domain/inbox';
 import { useHasFailedEntry } from '../hooks/useOutbox';
 import { useCompany, useLocation, useMe } from '../hooks/useWorkplace';
@@ -46,6 +47,7 @@ function StateChip({ conversation }: Props): ReactElement {
   const language = useLanguage();
   const { tenant } = useCompany();
   const isMine = conversation.assigneeId === useMe().id;
+  const holderName = firstNameOf(conversation.assigneeName ?? '');
 
   switch (conversation.state) {
     case 'needs_human':
@@ -57,7 +59,7 @@ function StateChip({ conversation }: Props): ReactElement {
       );
     case 'human':
       if (isMine) return <Chip label={t('inbox.state.withYou')} tone="calm" />;
-      return <Chip label={t('inbox.state.with', { name: conversation.assigneeName ?? '' })} />;
+      return <Chip label={t('inbox.state.with', { name: holderName })} />;
     case 'agent':
       return <Chip label={t('inbox.state.with', { name: agentNameIn(tenant, language) })} />;
     case 'closed':

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '../../domain/conversation';
+import { firstNameOf } from '../../domain/firstName';
 import { isAvailable } from '../../domain/user';
 import { isOverdue } from '../../domain/waiting';
 import { useNow } from '../hooks/useNow';
@@ -54,7 +55,10 @@ export function OverdueChip({ conversation }: Props): ReactElement | null {
     <>
       <Chip label={t('inbox.scope.overdue')} tone="danger" />
       {holder && !isAvailable(holder, now) && (
-        <Chip label={t('inbox.holderAway', { name: holder.displayName })} tone="danger" />
+        <Chip
+          label={t('inbox.holderAway', { name: firstNameOf(holder.displayName) })}
+          tone="danger"
+        />
       )}
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
 import type { InboxFilter } from '../api/inbox';
-import { AwaitedState } from '../components/AwaitedState';
+import { AwaitingData } from '../components/AwaitingData';
 import { ChatList } from '../components/ChatList';
 import { EmptyState } from '../components/PageState';
 import { useInbox } from '../hooks/useInbox';
@@ -21,6 +21,7 @@ export function InboxView({ filter, onShowAll }: Props): ReactElement {
   const pullToRefresh = usePullToRefresh(inbox.refresh);
   // A list whose listener has stopped would look current and never change.
   const chats = inbox.error ? [] : (inbox.data ?? []);
+  const failure = { hasFailed: inbox.error !== null, onRetry: () => void inbox.refresh() };
 
   return (
     <ChatList
@@ -32,12 +33,12 @@ export function InboxView({ filter, onShowAll }: Props): ReactElement {
         inbox.isLive ? (
           <NoChats filter={filter} onShowAll={onShowAll} />
         ) : (
-          <AwaitedState of={inbox} offlineMessage={t('inbox.notSaved')} />
+          <AwaitingData {...failure} offlineMessage={t('inbox.notSaved')} />
         )
       }
       ListFooterComponent={
         inbox.isLoadingMore && chats.length > 0 ? (
-          <AwaitedState of={inbox} offlineMessage={t('inbox.moreNotSaved')} />
+          <AwaitingData {...failure} offlineMessage={t('inbox.moreNotSaved')} />
         ) : null
       }
     />

@@ -8,7 +8,7 @@ import type { Location } from '../../domain/company';
 import { leadsTeam } from '../../domain/user';
 import type { Wait } from '../api/inbox';
 import { AppText } from '../components/AppText';
-import { AwaitedState } from '../components/AwaitedState';
+import { AwaitingData } from '../components/AwaitingData';
 import { PaceCard, WaitsCard } from '../components/FigureCards';
 import { SourceBars } from '../components/SourceBars';
 import { TodayCounts } from '../components/TodayCounts';
@@ -42,7 +42,7 @@ export function TodayView({ location, onShowWait }: Props): ReactElement {
       <AppText variant="preview" tone="second" style={styles.heading}>
         {`${location.name} · ${format.day(now, location.timeZone)}`}
       </AppText>
-      {today.data ? (
+      {today.data && !today.error ? (
         <>
           <TodayCounts stats={today.data.stats} />
           {leadsTeam(me) && (
@@ -57,7 +57,11 @@ export function TodayView({ location, onShowWait }: Props): ReactElement {
           <PaceCard pace={today.data.pace} />
         </>
       ) : (
-        <AwaitedState of={today} offlineMessage={t('today.notSaved')} />
+        <AwaitingData
+          hasFailed={today.error !== null}
+          onRetry={() => void today.refresh()}
+          offlineMessage={t('today.notSaved')}
+        />
       )}
     </ScrollView>
   );

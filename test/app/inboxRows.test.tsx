@@ -20,7 +20,7 @@ describe('a row', () => {
     expect(row.getByText('EN')).toBeOnTheScreen();
     expect(row.getByLabelText('Urgent priority')).toBeOnTheScreen();
     expect(row.getByText('Trade-in')).toBeOnTheScreen();
-    expect(row.getByText('With Yousef Nasser')).toBeOnTheScreen();
+    expect(row.getByText('With Yousef')).toBeOnTheScreen();
     expect(row.getByRole('img', { name: 'Yousef Nasser' })).toHaveTextContent('YN');
   });
 
@@ -83,7 +83,7 @@ describe('a row', () => {
 describe('the preview', () => {
   it.each([
     ['sara', 'You:'],
-    ['yousef', 'Yousef Nasser:'],
+    ['yousef', 'Yousef:'],
   ] as const)('shows Sara a reply by %s under "%s"', async (author, marker) => {
     const company = await aLiveCompany();
     await company.addChat({
@@ -143,7 +143,7 @@ describe('a wait', () => {
 
     await company.changeUser(company.yousef, { status: 'away' });
 
-    expect(await screen.findByText('Yousef Nasser is Away')).toBeOnTheScreen();
+    expect(await screen.findByText('Yousef is Away')).toBeOnTheScreen();
   });
 });
 

@@ -6,10 +6,6 @@ import { today } from '../../../src/i18n/strings/today';
 import type { Scene, Stage } from '../scene';
 import { storeCrowdedShowroom, storeQuietShowroom } from './showrooms';
 
-async function signInAs({ page }: Stage, user: { id: string }): Promise<void> {
-  await page.goto(new URL(`/?as=${user.id}`, page.url()).href);
-}
-
 async function openInbox({ tap, see }: Stage): Promise<void> {
   await tap(inbox.title);
   await see(inbox.state.needsPerson);
@@ -37,7 +33,7 @@ const todayScenes: Scene[] = [
     name: 'today-empty',
     as: null,
     async arrange(stage) {
-      await signInAs(stage, await storeQuietShowroom());
+      await stage.signInAs((await storeQuietShowroom()).id);
       await stage.see(today.empty);
     },
   },
@@ -45,7 +41,7 @@ const todayScenes: Scene[] = [
     name: 'today-crowded',
     as: null,
     async arrange(stage) {
-      await signInAs(stage, await storeCrowdedShowroom());
+      await stage.signInAs((await storeCrowdedShowroom()).id);
       await stage.see(today.customersNow);
     },
   },
@@ -77,7 +73,7 @@ const inboxScenes: Scene[] = [
     name: 'inbox-empty',
     as: null,
     async arrange(stage) {
-      await signInAs(stage, await storeQuietShowroom());
+      await stage.signInAs((await storeQuietShowroom()).id);
       await stage.tap(inbox.title);
       await stage.see(inbox.empty.all);
     },
@@ -86,7 +82,7 @@ const inboxScenes: Scene[] = [
     name: 'inbox-crowded',
     as: null,
     async arrange(stage) {
-      await signInAs(stage, await storeCrowdedShowroom());
+      await stage.signInAs((await storeCrowdedShowroom()).id);
       await openInbox(stage);
     },
   },

@@ -1,8 +1,8 @@
-// Stores a queued reply or note. These are transactions, which fail when the server is out of reach:
-// a plain write would wait in a second queue, Firestore's own, and could land after a sign-out.
+// Stores a queued reply or note, and finds out what became of one.
+import { FirebaseError } from 'firebase/app';
 import {
   doc,
-  runTransaction,
+  getDocFromServer,
   serverTimestamp,
   type DocumentData,
   type DocumentReference,
@@ -13,6 +13,7 @@ import { parseDocument } from '../../domain/fields';
 import { paths, type UserKey } from '../../domain/paths';
 import type { OutboxEntry } from '../stores/outboxStore';
 import type { Backend } from './backend';
+import { commitNow } from './commitNow';
 import { isRefusal } from './liveSource';
 
 /** Both reject when the server gives no answer. */
@@ -22,7 +23,10 @@ export interface OutboxApi {
   lookUp: (entry: OutboxEntry) => Promise<{ isStored: boolean; conversation: Conversation | null }>;
 }
 
-const ONE_TRY = { maxAttempts: 1 };
+/** Sending it again cannot help, and would hold up the chat for ever. */
+function isMalformed(error: unknown): boolean {
+  return error instanceof FirebaseError && error.code === 'invalid-argument';
+}
 
 function fieldsOf(entry: OutboxEntry, staffId: string): DocumentData {
   const { conversationId, body, imageUrl, language } = entry;
@@ -51,30 +55,21 @@ export function createOutboxApi(
   return {
     async write(entry) {
       try {
-        await runTransaction(
-          firestore,
-          (transaction) =>
-            Promise.resolve(transaction.set(documentOf(entry), fieldsOf(entry, userId))),
-          ONE_TRY,
-        );
+        const fields = fieldsOf(entry, userId);
+        await commitNow(firestore, (transaction) => transaction.set(documentOf(entry), fields));
         return 'stored';
       } catch (error) {
-        if (isRefusal(error)) return 'refused';
+        if (isRefusal(error) || isMalformed(error)) return 'refused';
         throw error;
       }
     },
 
     async lookUp(entry) {
       const chatPath = paths.conversation({ tenantId, conversationId: entry.conversationId });
-      const [stored, chat] = await runTransaction(
-        firestore,
-        (transaction) =>
-          Promise.all([
-            transaction.get(documentOf(entry)),
-            transaction.get(doc(firestore, chatPath)),
-          ]),
-        ONE_TRY,
-      );
+      const [stored, chat] = await Promise.all([
+        getDocFromServer(documentOf(entry)),
+        getDocFromServer(doc(firestore, chatPath)),
+      ]);
       return {
         isStored: stored.exists(),
         conversation: chat.exists() ? parseDocument(conversationSchema, chat) : null,

@@ -11,6 +11,7 @@ import { useLengthProblem } from '../hooks/useLengthProblem';
 import { useQueue } from '../hooks/useQueue';
 import { useLanguage } from '../i18n/useLanguage';
 import { space } from '../theme/metrics';
+import { textStyle } from '../theme/textStyles';
 import { usePalette } from '../theme/usePalette';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -56,7 +57,11 @@ function NoteForm({ conversation, onClose }: Props): ReactElement {
         value={body}
         onChangeText={(note) => editor.change({ note })}
         error={lengthProblem}
-        style={[styles.field, { borderColor: palette.calm, backgroundColor: palette.card }]}
+        style={[
+          styles.field,
+          textStyle('body', language),
+          { borderColor: palette.calm, backgroundColor: palette.card },
+        ]}
       />
       <Button
         icon="lock-closed-outline"

@@ -11,7 +11,7 @@ import { useOutreach } from '../hooks/useOutreach';
 import { useQueue } from '../hooks/useQueue';
 import { useLanguage } from '../i18n/useLanguage';
 import { radius, space, TOUCH_TARGET } from '../theme/metrics';
-import { inputStyle } from '../theme/textStyles';
+import { inputStyle, textStyle } from '../theme/textStyles';
 import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -36,6 +36,7 @@ export function ReplyInput({ conversation, whyLocked, onMenu }: Props): ReactEle
   const queue = useQueue(conversation.id);
   const outreach = useOutreach(conversation.id);
   const isLocked = whyLocked !== null;
+  const shownLanguage = isLocked && !text ? appLanguage : language;
 
   async function submitReply(): Promise<void> {
     const body = text.trim();
@@ -63,7 +64,8 @@ export function ReplyInput({ conversation, whyLocked, onMenu }: Props): ReactEle
           cursorColor={palette.text}
           style={[
             styles.input,
-            inputStyle(isLocked && !text ? appLanguage : language),
+            textStyle('body', shownLanguage),
+            inputStyle(shownLanguage),
             { color: isLocked ? palette.faint : palette.text },
           ]}
         />
@@ -114,8 +116,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     maxHeight: 120,
     paddingHorizontal: 0,
-    paddingTop: space.md,
-    paddingBottom: space.md,
+    paddingTop: 9,
+    paddingBottom: 9,
   },
   sendTarget: { width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 6 },
   send: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },

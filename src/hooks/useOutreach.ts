@@ -39,10 +39,8 @@ export function useOutreach(
   function messageIdFor(outreach: Outreach): string {
     const content = JSON.stringify(outreach);
     const last = cache.read(attemptKey, attemptSchema);
-    if (last?.content === content && Date.now() - last.madeAtMs < REPEAT_WITHIN_MS) {
-      return last.messageId;
-    }
-    const messageId = newId(backend);
+    const isRepeat = last?.content === content && Date.now() - last.madeAtMs < REPEAT_WITHIN_MS;
+    const messageId = isRepeat ? last.messageId : newId(backend);
     cache.saveCopy(attemptKey, { messageId, content, madeAtMs: Date.now() });
     return messageId;
   }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { cropToShape, dragCorner, inPixels, moveCrop, WHOLE_PICTURE } from './crop';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { hoursBefore, NOW } from '../../test/support/builders';
 import { anOutboxPhone, aRunningOutbox, type Fault } from '../../test/support/outbox';

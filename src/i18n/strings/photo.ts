@@ -10,9 +10,9 @@ export const photo = {
   },
   send: { en: 'Send photo', ar: 'إرسال الصورة' },
   denied: {
-    title: { en: 'Allow the camera', ar: 'اسمح باستخدام الكاميرا' },
+    title: { en: 'Allow the camera', ar: 'إذن الكاميرا' },
     message: {
-      en: 'Miftah may not use the camera. To take a photo, allow it in the phone’s settings.',
+      en: 'The camera is switched off for Miftah. To take a photo, allow it in the phone’s settings.',
       ar: 'لا يملك مفتاح إذن الكاميرا. لالتقاط صورة، امنحه الإذن من إعدادات الهاتف.',
     },
   },

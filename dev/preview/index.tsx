@@ -8,8 +8,10 @@ import { useDirection } from '../../src/i18n/useLanguage';
 import { signInWithoutCode } from '../phone/emulators';
 import { createPreviewServices } from './services';
 
-/** They grow with their text, and have no focus ring. */
-const INPUTS_AS_ON_A_PHONE = 'textarea { field-sizing: content } input, textarea { outline: none }';
+const INPUTS_AS_ON_A_PHONE = `
+  textarea { field-sizing: content }
+  input, textarea { outline: none }
+  div:has(+ input[role=switch]) { background: white !important }`;
 
 const services = createPreviewServices();
 const userId = new URLSearchParams(window.location.search).get('as');

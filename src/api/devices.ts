@@ -1,13 +1,13 @@
-// The phones that a user's pushes go to. These writes are transactions, which fail when the server
-// is out of reach: a queued write could land after the user has signed out.
-import { doc, runTransaction, type DocumentReference } from 'firebase/firestore';
+// The phones that a user's pushes go to. These writes are never queued, as a queued one could land
+// after the user has signed out.
+import { doc, type DocumentReference } from 'firebase/firestore';
 
 import { paths, type UserKey } from '../../domain/paths';
 import type { PushAddress } from '../services/push';
 import type { Backend } from './backend';
+import { commitNow } from './commitNow';
 
 const ID_LENGTH = 64;
-const ONE_TRY = { maxAttempts: 1 };
 
 /** Taken from the token, so that a phone which registers twice is stored once. */
 export function deviceIdOf({ token }: PushAddress): string {
@@ -24,11 +24,7 @@ export async function addDevice(
   address: PushAddress,
 ): Promise<void> {
   const device = deviceDocument(backend, user, deviceIdOf(address));
-  await runTransaction(
-    backend.firestore,
-    (transaction) => Promise.resolve(transaction.set(device, address)),
-    ONE_TRY,
-  );
+  await commitNow(backend.firestore, (transaction) => transaction.set(device, address));
 }
 
 export async function removeDevice(
@@ -37,9 +33,5 @@ export async function removeDevice(
   deviceId: string,
 ): Promise<void> {
   const device = deviceDocument(backend, user, deviceId);
-  await runTransaction(
-    backend.firestore,
-    (transaction) => Promise.resolve(transaction.delete(device)),
-    ONE_TRY,
-  );
+  await commitNow(backend.firestore, (transaction) => transaction.delete(device));
 }

@@ -2,8 +2,8 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { inReadingOrder } from '../../domain/bidi';
 import { directionOf, type Language } from '../../domain/language';
-import { inReadingOrder } from '../i18n/bidi';
 import { useLanguage } from '../i18n/useLanguage';
 import type { Tone } from '../theme/palette';
 import { textStyle, type TextVariant, type TextWeight } from '../theme/textStyles';

@@ -49,6 +49,7 @@ export function TextField({
         }}
         style={[
           styles.input,
+          inputProps.multiline && styles.lines,
           inputStyle(language ?? appLanguage),
           { color: palette.text, borderColor: error ? palette.danger : calmEdge },
           style,
@@ -68,8 +69,9 @@ const styles = StyleSheet.create({
   input: {
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingVertical: 0,
     borderRadius: radius.card,
     borderWidth: 1,
   },
+  lines: { paddingVertical: space.md },
 });

@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { HOUR_MS, SECOND_MS } from '../../domain/durations';
+import { openDeviceCache } from '../../src/stores/deviceCache';
 import { signOut } from '../support/app/account';
+import { anOpenChat, sendReply } from '../support/app/composer';
 import { tap } from '../support/app/gestures';
-import { openChat, openInbox } from '../support/app/inbox';
+import { openInbox } from '../support/app/inbox';
 import { launchApp } from '../support/app/phone';
 import { routePushes } from '../support/app/pushRoute';
 import { controlClock, passTime } from '../support/app/system';
@@ -13,11 +15,11 @@ const SESSION_ENDED = /Your session has ended/;
 
 async function atTheInbox() {
   const company = await aLiveCompany();
-  const chat = await company.addChatHeldBy(company.sara);
+  await company.addChatHeldBy(company.sara);
   const phone = await launchApp(company.sara);
   await openInbox();
   await screen.findByText('Nadia Karim');
-  return { company, sara: company.sara, chat, phone };
+  return { company, sara: company.sara, phone };
 }
 
 describe('after a restart', () => {
@@ -75,6 +77,24 @@ it('keeps tokens in secure storage alone', async () => {
   expect([...phone.storage.items.values()].join('')).not.toContain('refreshToken');
 });
 
+it('keeps the session and the outbox when more than 2 MB has been saved', async () => {
+  const { company, phone, expectReplies } = await anOpenChat();
+  await phone.goOffline();
+  await sendReply('AED 185,000');
+  await phone.kill();
+  const cache = await openDeviceCache(phone.storage, {
+    tenantId: company.tenantId,
+    userId: company.sara.id,
+  });
+
+  for (let n = 0; n < 80; n += 1) cache.saveCopy(`thread/${n}`, 'x'.repeat(100_000));
+  await phone.launch();
+  await phone.goOnline();
+
+  await expectReplies({ body: 'AED 185,000' });
+  expect(phone.storage.bytes()).toBeLessThan(2_000_000);
+});
+
 describe('expiry', () => {
   it('leads to Sign-in when the user is deactivated', async () => {
     const { company, sara } = await atTheInbox();
@@ -123,6 +143,18 @@ describe('signing out', () => {
     await signOut();
 
     await waitFor(() => expect([...phone.storage.items, ...phone.keychain.items]).toEqual([]));
+  });
+
+  it('warns of a message that has not been sent', async () => {
+    const { phone } = await anOpenChat();
+    await phone.goOffline();
+    await sendReply('AED 185,000');
+    await tap('Back');
+
+    await tap('Settings');
+    await tap('Sign out');
+
+    expect(screen.getByText(/^1 message has not been sent/)).toBeOnTheScreen();
   });
 
   it('waits for a connection, as pushes could not be stopped without one', async () => {

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { MINUTE_MS } from '../../domain/durations';
 import { pushAboutMessage } from '../../functions/src/push/dispatch';
@@ -6,7 +7,7 @@ import { expectStored } from '../support/app/account';
 import { tap } from '../support/app/gestures';
 import { launchApp } from '../support/app/phone';
 import { routePushes } from '../support/app/pushRoute';
-import { controlClock, passTime } from '../support/app/system';
+import { controlClock, passTime, pressAndroidBack } from '../support/app/system';
 import { aMessage } from '../support/builders';
 import { customerWrites } from '../support/customer';
 import { aLiveCompany, live } from '../support/liveCompany';
@@ -72,6 +73,16 @@ it('says that going Away needs a connection', async () => {
 
   expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Available' })).toBeOnTheScreen();
+});
+
+it('closes the sheet by the way back that the platform has', async () => {
+  await launchApp((await aLiveCompany()).sara);
+  await tap('Available');
+
+  if (Platform.OS === 'android') await pressAndroidBack();
+  else await fireEvent(screen.getByText('Until I return'), 'accessibilityEscape');
+
+  expect(screen.queryByText('Until I return')).not.toBeOnTheScreen();
 });
 
 describe('going Away "Until I return" while a customer waits', () => {

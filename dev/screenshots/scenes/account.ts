@@ -3,13 +3,39 @@ import { signIn } from '../../../domain/strings/signIn';
 import { common } from '../../../src/i18n/strings/common';
 import { settings } from '../../../src/i18n/strings/settings';
 import { status } from '../../../src/i18n/strings/status';
+import { connectAdmin } from '../../backend/environment';
+import { storeChat } from '../../demo/chat';
 import type { Scene, Stage } from '../scene';
+import { storeQuietShowroom } from './showrooms';
 
 const NEARLY_FULL_BREATH_MS = 3000;
 
 async function askForCode({ page, language, tap }: Stage, email: string): Promise<void> {
   await page.getByLabel(signIn.email[language]).fill(email);
   await tap(signIn.sendCode);
+}
+
+/** In a company of its own, so that nobody in the demo goes Away. */
+async function openAwaySheetWithChatWaiting({ signInAs, tap }: Stage): Promise<void> {
+  const holder = await storeQuietShowroom();
+  await storeChat(
+    { ...connectAdmin(), now: () => new Date() },
+    {
+      id: 'waiting',
+      tenantId: holder.tenantId,
+      locationId: holder.locationId,
+      customerName: 'Nadia Karim',
+      language: 'en',
+      minutesAgo: 0,
+      steps: [
+        { customer: 'Can I talk to a person?' },
+        { agent: 'A colleague will reply here.', handOver: 'asked_for_person' },
+        { takeOver: holder },
+      ],
+    },
+  );
+  await signInAs(holder.id);
+  await tap(status.available);
 }
 
 export const scenes: Scene[] = [
@@ -35,6 +61,21 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'away', arrange: ({ tap }) => tap(status.available) },
+  {
+    name: 'away-timed',
+    async arrange(stage) {
+      await openAwaySheetWithChatWaiting(stage);
+      await stage.tap({ en: '10 min', ar: '10 دقائق' });
+    },
+  },
+  {
+    name: 'away-offer',
+    async arrange(stage) {
+      await openAwaySheetWithChatWaiting(stage);
+      await stage.tap(status.untilIReturn);
+      await stage.see(status.waiting.confirm);
+    },
+  },
   {
     name: 'breather',
     async arrange({ page, tap }) {

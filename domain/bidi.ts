@@ -1,5 +1,5 @@
 // Invisible Unicode marks that keep mixed Arabic and Latin text in reading order.
-import type { Language } from '../../domain/language';
+import type { Language } from './language';
 
 const LETTERS: Record<Language, RegExp> = { en: /[a-z]/i, ar: /[\u0621-\u064A\u0671-\u06D3]/ };
 const DIRECTION_MARKS: Record<Language, string> = { en: '\u200E', ar: '\u200F' };

@@ -51,6 +51,7 @@ function OpenConversation({
   stored: Conversation;
   thread: Thread;
 }): ReactElement {
+  const { t } = useTranslation();
   const { conversation, start: takeOver, isPending: isTakingOver } = useTakeOver(stored);
   return (
     <Screen>

@@ -57,6 +57,11 @@ export function ThreadView({
     list.current?.scrollToEnd();
   }, [lastQueuedMs]);
 
+  /** The keyboard and a growing composer take their room from the thread's top, not its end. */
+  function stayAtBottom(): void {
+    if (!isAway) list.current?.scrollToEnd({ animated: false });
+  }
+
   const renderRow = useCallback<ListRenderItem<Row>>(
     ({ item }) => (
       <View style={styles.row}>
@@ -76,7 +81,7 @@ export function ThreadView({
   );
 
   return (
-    <View style={styles.thread}>
+    <View onLayout={stayAtBottom} style={styles.thread}>
       <FlashList
         ref={list}
         testID="thread"

@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { chatKeyOf } from '../../domain/conversation';
 import { paths } from '../../domain/paths';
-import * as bidi from '../../src/i18n/bidi';
+import * as bidi from '../../domain/bidi';
 import { anOpenChat, sendReply } from '../support/app/composer';
 import { tap, typeInto } from '../support/app/gestures';
 import { openChat } from '../support/app/inbox';

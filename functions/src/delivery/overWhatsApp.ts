@@ -54,7 +54,7 @@ export async function deliverOverWhatsApp(
 
   if (claimedAt) return addMs(claimedAt, CLAIM_MS) > now ? 'wait' : fail('maybe_sent');
   if (retryAt && retryAt > now) return 'wait';
-  if (!reply.template && !isReplyWindowOpen(conversation, now)) return fail('window_closed');
+  if (isTooLate(reply, conversation, now)) return fail('window_closed');
 
   const [number, customer, photo] = await Promise.all([
     readNumberAt(server, conversation),
@@ -72,6 +72,11 @@ export async function deliverOverWhatsApp(
   if (claim)
     await sendClaimed(server, claim, { conversation, customer, number, photo, reply, tried });
   return 'next';
+}
+
+/** Only a template may be sent once the window has shut. */
+export function isTooLate(reply: Reply, conversation: Conversation, now: Date): boolean {
+  return reply.template === null && !isReplyWindowOpen(conversation, now);
 }
 
 async function isMarketing(

@@ -42,12 +42,12 @@ async function accept(
   reply: Reply,
   { wamid, attempt = reply.attempt }: Receipt,
 ): Promise<object> {
-  const [conversation, arrivedSince, record] = await Promise.all([
+  const [conversation, record] = await Promise.all([
     readConversation(server, key, transaction),
-    firstArrivalAfter(server, transaction, key, reply.sentAt),
     wamid ? readRecord(server, key.tenantId, wamid, transaction) : null,
   ]);
   if (!conversation) return {};
+  const arrivedSince = await firstArrivalAfter(server, key, reply.sentAt);
   const shownToVisitor =
     conversation.channel === 'webchat'
       ? { sequence: await nextSequence(server, transaction, key) }
@@ -70,13 +70,16 @@ async function resumeWait(
     saveChange(server, transaction, conversation, afterReplyFailed(conversation, reply));
 }
 
+/**
+ * Every arrival writes the conversation, so the caller's lock on that keeps this answer true.
+ * Inside the transaction, the query would also lock out other messages and their receipts.
+ */
 async function firstArrivalAfter(
   server: Server,
-  transaction: Transaction,
   key: MessageKey,
   time: Date,
 ): Promise<Message | null> {
   const arrivals = server.db.collection(paths.messages(key)).where('receivedAt', '>', time);
-  const { docs } = await transaction.get(arrivals.orderBy('receivedAt').limit(1));
+  const { docs } = await arrivals.orderBy('receivedAt').limit(1).get();
   return docs[0] ? parseDocument(messageSchema, docs[0]) : null;
 }

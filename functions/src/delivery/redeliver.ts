@@ -4,11 +4,11 @@ import { HttpsError } from 'firebase-functions/https';
 import type { ActionResult } from '../../../domain/actions';
 import { parseDocument } from '../../../domain/fields';
 import { paths, type MessageKey } from '../../../domain/paths';
-import { isReplyWindowOpen } from '../../../domain/replyWindow';
 import type { User } from '../../../domain/user';
 import { readConversation } from '../conversations/store';
 import type { Server } from '../server';
 import { deliverPending } from './deliver';
+import { isTooLate } from './overWhatsApp';
 import { replySchema } from './progress';
 
 /** `done` means queued again. What became of it shows on the message. */
@@ -36,9 +36,7 @@ function queueAgain(server: Server, caller: User, key: MessageKey): Promise<Acti
       throw new HttpsError('permission-denied', 'Only its author can send a message again.');
     }
     if (reply.deliveryState !== 'failed') return { status: 'done' };
-    if (!reply.template && !isReplyWindowOpen(conversation, server.now())) {
-      return { status: 'window_closed' };
-    }
+    if (isTooLate(reply, conversation, server.now())) return { status: 'window_closed' };
 
     transaction.update(snapshot.ref, {
       deliveryState: 'pending',

@@ -13,7 +13,7 @@ import { appearanceOf, sendSchema } from './sends';
 import { templatePage } from './templates';
 import { digitsOf, newWamid, statusWebhook, type Status, type WhatsAppCustomer } from './webhooks';
 
-export type SendFault =
+type SendFault =
   /** Refuses with this code of Meta's. 130429 is a rate limit. */
   | { kind: 'refuse'; code: number }
   /** Answers 200, and then reports this code in a `failed` receipt. */
@@ -24,7 +24,7 @@ export type SendFault =
   | { kind: 'answer_late'; until: () => Promise<unknown> };
 
 /** Each call takes the first fault off its queue. Null lets a call through. */
-export interface Faults {
+interface Faults {
   sends: (SendFault | null)[];
   /** Codes with which to refuse an upload or a download. */
   media: (number | null)[];

@@ -16,8 +16,8 @@ import { noteFault, readNumberAt } from '../whatsapp/numbers';
 import { deleteFile, saveFile, type MediaFile } from './store';
 import { opusToWav } from './voice';
 
-/** The pause after each try. The later ones leave an administrator time to renew a token. */
-const PAUSE_MINUTES = [1, 2, 5, 15, 60, 240];
+/** The pause after each try, and then it has failed. The long ones leave time to renew a token. */
+const PAUSE_MINUTES = [1, 2, 5, 15, 60, 240, 1];
 
 /** A sweep copies these one after another, so that one file at a time is in memory. */
 const COPIES_A_RUN = 20;

@@ -1,5 +1,5 @@
 // A chat's files, in server-only Firestore documents. A file never changes once it is saved.
-import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
 import { z } from 'zod';
 

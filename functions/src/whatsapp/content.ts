@@ -134,5 +134,6 @@ export const contentSchema = z
     const fields = message[message.type];
     const content = KINDS.get(message.type)?.safeParse(fields).data;
     if (content?.body || content?.attachment || content?.place) return content;
-    return { unsupported: subtypeSchema.safeParse(fields).data?.type || message.type || 'unknown' };
+    const kind = subtypeSchema.safeParse(fields).data?.type || message.type;
+    return { unsupported: ['', 'unsupported'].includes(kind) ? 'unknown' : kind };
   });

@@ -7,7 +7,7 @@ import type { Server } from '../server';
 import { serverPaths } from '../serverPaths';
 import { problemOf, type Fault } from './errors';
 
-export const whatsappNumberSchema = z.object({
+const whatsappNumberSchema = z.object({
   /** WhatsApp's phone number id. */
   id: idSchema,
   tenantId: idSchema,

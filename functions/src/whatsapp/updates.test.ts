@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { messageWebhook } from '../../../dev/standIns/whatsapp/webhooks';
 import { minutesAfter, NOW } from '../../../test/support/builders';

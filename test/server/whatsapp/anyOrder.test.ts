@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { contentOf } from '../../../dev/standIns/whatsapp/customerActs';
 import { messageWebhook, statusWebhook } from '../../../dev/standIns/whatsapp/webhooks';

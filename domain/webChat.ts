@@ -1,4 +1,4 @@
-// What the widget and the server say to each other. Types only, so the widget carries no zod.
+// What the widget and the server say to each other. It imports only types, to keep zod out.
 import type { Language } from './language';
 import type { Message } from './message';
 

@@ -4,7 +4,7 @@ const SHAPES = {
   offRoader: {
     body: 'M22 128V84l9-44q2-10 14-10h186q12 0 19 8l33 36 77 7q18 2 20 18l2 29q0 8-8 8H30q-8 0-8-8Z',
     windows: 'M46 40h56v34H39Zm64 0h62v34h-62Zm70 0h49q8 0 13 5l26 29h-88Z',
-    trim: 'M56 24h160M176 80v48M106 80v14M118 88h14m56 0h14',
+    trim: 'M56 28h160M176 80v48M106 80v14M118 88h14m56 0h14',
     lampY: 88,
     wheel: 28,
   },

@@ -75,6 +75,38 @@ it('edits a message', async () => {
   expect(await readThread()).toMatchObject([{ body: 'Book a test drive' }]);
 });
 
+it('reacts to a message', async () => {
+  const { button, sendBy, readThread } = await aDesk();
+  await sendBy(button('Book a service'));
+
+  await sendBy(button('React'));
+
+  expect(await readThread()).toMatchObject([{ reaction: '👍' }]);
+});
+
+it('sends a file from this computer', async () => {
+  const { page, readThread } = await aDesk();
+  const file = { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Tyres') };
+
+  await Promise.all([
+    page.waitForResponse(/customer\/files/),
+    page.setInputFiles('[type=file]', file),
+  ]);
+
+  expect(await readThread()).toMatchObject([
+    { attachment: { kind: 'document', mimeType: 'text/plain' } },
+  ]);
+});
+
+it('plays a customer who hides their number', async () => {
+  const { button, sendBy, company } = await aDesk();
+  await button('New, with a hidden number').click();
+
+  await sendBy(button('Book a service'));
+
+  expect(await company.readChats()).toMatchObject([{ hasPhone: false }]);
+});
+
 it('copies a sign-in code that arrives while it is open', async () => {
   const { page, server, company, mailbox } = await aDesk();
 

@@ -10,7 +10,7 @@ export interface Chat extends Pick<Store, 'get' | 'watch'> {
   setOpen(open: boolean): void;
   switchLanguage(): void;
   setDraft(draft: string): void;
-  /** Resolves once the browser has stored the message. From then on it cannot be lost. */
+  /** Resolves once the browser has stored the message. It is sent from there, even after a reload. */
   send(content: Partial<Pick<Unsent, 'body' | 'choiceId' | 'photo'>>): Promise<void>;
   retry(id: string): Promise<void>;
   remove(id: string): Promise<void>;
@@ -21,27 +21,28 @@ export interface Chat extends Pick<Store, 'get' | 'watch'> {
 export function startChat(api: Api, storage: ChatStorage): Chat {
   const store = createChatStore(storage.readTab());
   const session = { api, storage, store };
+  let usedAtMs = 0;
 
-  let activeAtMs = Date.now();
-  let lastMessageId: string | undefined;
-  store.watch(({ messages }) => {
-    if (messages.at(-1)?.id !== lastMessageId) activeAtMs = Date.now();
-    lastMessageId = messages.at(-1)?.id;
-  });
+  function nextDelayMs(): number {
+    const { open, messages } = store.get();
+    const lastMessageAtMs = new Date(messages.at(-1)?.sentAt ?? 0).getTime();
+    // The visitor's clock may be behind the server's.
+    const sinceMessageMs = Math.abs(Date.now() - lastMessageAtMs);
+    const quietMs = Math.min(Date.now() - usedAtMs, sinceMessageMs);
+    return pollDelayMs({ open, hidden: document.hidden, quietMs });
+  }
 
-  const nextDelayMs = (): number =>
-    pollDelayMs({
-      open: store.get().open,
-      hidden: document.hidden,
-      quietMs: Date.now() - activeAtMs,
-    });
   const pollNow = repeat(() => exchange(session), nextDelayMs);
   document.addEventListener('visibilitychange', pollNow);
   window.addEventListener('online', pollNow);
   pollNow();
 
+  function pollEagerly(): void {
+    usedAtMs = Date.now();
+    pollNow();
+  }
+
   function changeTab(change: Partial<TabState>): void {
-    activeAtMs = Date.now();
     store.set(change);
     storage.saveTab(store.get());
   }
@@ -50,7 +51,7 @@ export function startChat(api: Api, storage: ChatStorage): Chat {
     ...store,
     setOpen(open) {
       changeTab({ open });
-      pollNow();
+      pollEagerly();
     },
     switchLanguage: () => changeTab({ language: store.get().language === 'ar' ? 'en' : 'ar' }),
     setDraft: (draft) => changeTab({ draft }),
@@ -65,9 +66,9 @@ export function startChat(api: Api, storage: ChatStorage): Chat {
         refusal: null,
       };
       await changeOutbox(session, (outbox) => [...outbox, message]);
-      pollNow();
+      pollEagerly();
     },
-    retry: (id) => setRefusal(session, id, null).then(pollNow),
+    retry: (id) => setRefusal(session, id, null).then(pollEagerly),
     remove: (id) => removeUnsent(session, id),
     showEarlier: () => fetchEarlier(session),
     async loadPhoto(id) {

@@ -2,7 +2,7 @@
 import { MESSAGES_A_PAGE } from '../../domain/webChat';
 import { Refused, type Api } from './api';
 import type { Store } from './state';
-import type { ChatStorage, Unsent } from './storage';
+import type { ChatStorage, Unsent, Visitor } from './storage';
 
 const TOO_MANY_REQUESTS = 429;
 
@@ -20,9 +20,8 @@ export async function exchange(session: Session): Promise<void> {
     store.set({ outbox: visitor?.outbox ?? [] });
     if (store.get().open && !store.get().profile) store.set({ profile: await api.readProfile() });
     if (visitor) {
-      const waiting = visitor.outbox.filter(({ refusal }) => refusal === null);
-      for (const message of waiting) await send(session, visitor.secret, message);
-      await fetchNew(session, visitor.secret);
+      // A photo that a weak signal cannot carry holds back later messages, but not the replies.
+      await sendInOrder(session, visitor).finally(() => fetchNew(session, visitor.secret));
       await reportRead(session, visitor.secret);
     }
     store.set({ connection: 'online' });
@@ -68,6 +67,11 @@ export function setRefusal(
 
 export function removeUnsent(session: Session, id: string): Promise<void> {
   return changeOutbox(session, (outbox) => outbox.filter((message) => message.id !== id));
+}
+
+async function sendInOrder(session: Session, { secret, outbox }: Visitor): Promise<void> {
+  const waiting = outbox.filter(({ refusal }) => refusal === null);
+  for (const message of waiting) await send(session, secret, message);
 }
 
 async function send(session: Session, secret: string, message: Unsent): Promise<void> {

@@ -12,6 +12,11 @@ export interface ChatState extends TabState {
   outbox: Unsent[];
 }
 
+/** The thread is known to be empty, and not merely still loading. */
+export function isNewChat({ connection, profile, messages, outbox }: ChatState): boolean {
+  return connection === 'online' && profile !== null && messages.length + outbox.length === 0;
+}
+
 export interface Store {
   get(): ChatState;
   set(change: Partial<ChatState>): void;

@@ -7,9 +7,10 @@ const en = {
   close: 'Close chat',
   chat: 'Chat',
   messages: 'Messages',
-  assistantAt: (company: string) => `AI assistant · ${company}`,
-  greeting: (agent: string) =>
-    `Hello, I’m ${agent}. I can help you find a car, book a service or get your car valued. You can ask for a person at any time.`,
+  whoAnswers: (agent: string) => `${agent} (AI) and our team`,
+  hello: (agent: string) => `Hello, I’m ${agent}.`,
+  offer:
+    'I can help you find a car, book a service or get your car valued. You can ask for a person at any time.',
   starters: ['I want to buy a car', 'Book a service', 'Value my car'],
   you: 'You',
   team: 'Our team',
@@ -40,9 +41,9 @@ const ar: typeof en = {
   close: 'إغلاق المحادثة',
   chat: 'المحادثة',
   messages: 'الرسائل',
-  assistantAt: (company) => `المساعد الآلي · ${company}`,
-  greeting: (agent) =>
-    `أهلاً بك، معك ${agent}. أقدر أساعدك في اختيار سيارة أو حجز صيانة أو تقييم سيارتك، ويمكنك طلب موظف في أي وقت.`,
+  whoAnswers: (agent) => `${agent} (مساعد آلي) وفريقنا`,
+  hello: (agent) => `أهلاً بك، معك ${agent}.`,
+  offer: 'أقدر أساعدك في اختيار سيارة أو حجز صيانة أو تقييم سيارتك، ويمكنك طلب موظف في أي وقت.',
   starters: ['أريد شراء سيارة', 'أريد حجز صيانة', 'أريد تقييم سيارتي'],
   you: 'أنت',
   team: 'فريقنا',

@@ -22,10 +22,16 @@ const SHOWROOM = '/:tenantId/:locationId';
 /** Deployed files all carry one date, so neither it nor an ETag made from it shows a new release. */
 const CACHING = { etag: false, lastModified: false, maxAge: '1h' };
 
+/** Firestore refuses text that holds half an emoji. The trip through UTF-8 mends it. */
+const wellFormed = (text: string): string => Buffer.from(text).toString();
+
 /** The prefix keeps a visitor from taking an id that the agent or the server will need. */
 const ownIdSchema = z.string().regex(/^web_[0-9a-f]{32}$/);
 const photoSchema = z.object({ id: ownIdSchema, language: languageSchema });
-const textSchema = photoSchema.extend({ body: bodySchema, choiceId: orNull(z.string().max(256)) });
+const textSchema = photoSchema.extend({
+  body: bodySchema.overwrite(wellFormed),
+  choiceId: orNull(z.string().max(256).overwrite(wellFormed)),
+});
 const sequenceSchema = z.coerce.number().int().min(0).optional();
 const rangeSchema = z.object({ after: sequenceSchema, before: sequenceSchema });
 const readSchema = z.object({ messageIds: z.array(idSchema).min(1).max(MESSAGES_A_PAGE) });

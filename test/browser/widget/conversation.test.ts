@@ -1,15 +1,18 @@
-import { WEB_URL } from '../../../dev/addresses';
 import { MINUTE_MS } from '../../../domain/durations';
 import { actOnConversation } from '../../../functions/src/conversations/act';
-import { anOpenChat, aVisit, siteOrigin, visit } from '../../support/browser/dealerSite';
-import { aPage } from '../../support/browser/page';
-import { aLiveCompany, live } from '../../support/liveCompany';
+import {
+  aLiveVisit,
+  anOpenChat,
+  aVisit,
+  siteOrigin,
+  visit,
+} from '../../support/browser/dealerSite';
+import { live } from '../../support/liveCompany';
 
 const MARKUP = '<script>window.ran = true</script><img src=x onerror="window.ran = true">';
 
 it('goes from a first message to a staff reply, through the running functions', async () => {
-  const company = await aLiveCompany({ tenant: { allowedSites: [siteOrigin()] } });
-  const widget = await visit(await aPage(), { webUrl: WEB_URL, tenantId: company.tenantId });
+  const { company, widget } = await aLiveVisit();
   await widget.open();
 
   await widget.type('Can I talk to a person?');

@@ -18,6 +18,17 @@ const fontsLoaded = (page) =>
     ),
   );
 
+/** Every computed property of every element in the widget. */
+const widgetStyles = (page) =>
+  page.locator('miftah-chat *').evaluateAll((elements) =>
+    elements.map((element) => {
+      const style = getComputedStyle(element);
+      return Array.from(style, (name) => `${name}: ${style.getPropertyValue(name)}`)
+        .sort()
+        .join('\n');
+    }),
+  );
+
 describe("the dealer's page", () => {
   it('fetches only the script until the panel opens', async () => {
     const { page, widget } = await aVisit();
@@ -39,13 +50,14 @@ describe("the dealer's page", () => {
   });
 
   it('cannot restyle the widget', async () => {
-    const { page } = await anOpenChat({ browser: PHONE });
+    const { page } = await anOpenChat();
     await fontsLoaded(page);
-    const before = await page.screenshot();
+    const before = await widgetStyles(page);
 
     await page.addStyleTag({ content: HOSTILE_STYLES });
 
-    expect((await page.screenshot()).equals(before)).toBe(true);
+    expect(before).not.toEqual([]);
+    expect(await widgetStyles(page)).toEqual(before);
   });
 
   it('can forbid inline styles and markup from strings', async () => {

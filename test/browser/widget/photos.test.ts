@@ -2,7 +2,7 @@ import { sampleFile } from '../../../dev/standIns/whatsapp/files';
 import { chatKeyOf } from '../../../domain/conversation';
 import { mediaPath } from '../../../domain/media';
 import { saveFile } from '../../../functions/src/media/store';
-import { anOpenChat } from '../../support/browser/dealerSite';
+import { aLiveVisit, anOpenChat } from '../../support/browser/dealerSite';
 
 async function pick({ page, widget }, buffer: Buffer) {
   const [chooser] = await Promise.all([
@@ -49,6 +49,29 @@ describe("a visitor's photo", () => {
     await chat.page.reload();
 
     expect(await shownSize(chat.widget)).toEqual([2048, 1536]);
+  });
+
+  it('goes up and comes back through the running functions', async () => {
+    const chat = await aLiveVisit();
+    await chat.widget.open();
+
+    await pick(chat, await aPng(chat.page, { width: 400, height: 300 }));
+    await chat.widget.stored(1);
+    await chat.page.reload();
+
+    expect(await shownSize(chat.widget)).toEqual([400, 300]);
+  });
+
+  it('holds back no reply while it cannot be uploaded', async () => {
+    const chat = await anOpenChat();
+    await chat.page.route('**/photos/*', (route) => route.abort());
+    await pick(chat, sampleFile('image').bytes);
+    await chat.page.getByText('No connection.').waitFor();
+
+    await chat.saraReplies('Welcome');
+    await chat.widget.stored(2);
+
+    expect(await chat.widget.texts()).toEqual(['Hello', 'Welcome']);
   });
 
   it('is refused with the reason when the file is no photo', async () => {

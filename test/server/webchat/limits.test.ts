@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { HOUR_MS, MINUTE_MS } from '../../../domain/durations';
 import { MAX_BODY_LENGTH, MAX_PHOTO_BYTES } from '../../../domain/limits';
@@ -100,6 +100,14 @@ describe('malformed input', () => {
     await visitor.writes('Hello', { author: 'staff', imageUrl: '/media/a/b/c' });
 
     expect(await visitor.sees()).toMatchObject([{ author: 'customer', hasPhoto: false }]);
+  });
+
+  it('half an emoji does not cost the rest of the message', async () => {
+    const { visitor } = await aWebChat();
+
+    await visitor.writes('Thanks \ud83d');
+
+    expect(await visitor.sees()).toMatchObject([{ body: 'Thanks \ufffd' }]);
   });
 
   it('any value in any field is either stored or refused', async () => {

@@ -2,7 +2,9 @@
 import express from 'express';
 import type { Page } from 'playwright-core';
 
+import { WEB_URL } from '../../../dev/addresses';
 import { serve, type Served } from '../../../dev/serve';
+import { aLiveCompany } from '../liveCompany';
 import { aWebChat } from '../visitor';
 import { aBuiltWidget } from '../widgetBundle';
 import { aPage } from './page';
@@ -40,7 +42,7 @@ export async function visit(page: Page, { webUrl, tenantId, lang = 'en', head = 
     panel: page.getByRole('dialog'),
     async open() {
       await button(/^(Chat with us|تحدث معنا)/).click();
-      await page.getByRole('heading', { name: /Noor|نور/ }).waitFor();
+      await page.getByRole('heading', { name: 'Dune Motors' }).waitFor();
     },
     async type(text: string) {
       await field.fill(text);
@@ -64,6 +66,14 @@ export async function aVisit({ browser = {}, allowedSite = site.url, ...pageFact
   const page = await aPage(browser);
   const widget = await visit(page, { webUrl, tenantId: company.tenantId, ...pageFacts });
   return { ...webChat, page, widget };
+}
+
+/** A visit that goes to the running back end, where the real triggers fire. */
+export async function aLiveVisit() {
+  const company = await aLiveCompany({ tenant: { allowedSites: [site.url] } });
+  const page = await aPage();
+  const widget = await visit(page, { webUrl: WEB_URL, tenantId: company.tenantId });
+  return { company, page, widget };
 }
 
 /** A visit in which the panel is open and the visitor has said hello. */

@@ -1,16 +1,14 @@
 // Buttons that answer for the visitor: the agent's latest choices, or ways to begin.
 import type { Chat } from '../chat';
-import type { ChatState } from '../state';
+import { isNewChat, type ChatState } from '../state';
 import { STRINGS } from '../strings';
 import { button, el } from './dom';
 
 function offersOf(state: ChatState): { id: string | null; title: string }[] {
-  const { messages, outbox, connection, profile, language } = state;
-  const last = messages.at(-1);
-  if (outbox.some(({ refusal }) => refusal === null)) return [];
-  if (last) return last.choices;
-  const isNew = profile !== null && connection === 'online';
-  return isNew ? STRINGS[language].starters.map((title) => ({ id: null, title })) : [];
+  const { messages, outbox, language } = state;
+  if (isNewChat(state)) return STRINGS[language].starters.map((title) => ({ id: null, title }));
+  const isAnswering = outbox.some(({ refusal }) => refusal === null);
+  return isAnswering ? [] : (messages.at(-1)?.choices ?? []);
 }
 
 /** The pressed button disappears, so `moveFocus` says where the keyboard goes next. */

@@ -31,8 +31,8 @@ export function createPanel(chat: Chat): HTMLElement {
     const words = STRINGS[language];
     panel.lang = language;
     panel.dir = directionOf(language);
-    setText(title, profile?.agentName[language] ?? words.chat);
-    setText(subtitle, profile ? words.assistantAt(profile.companyName) : '');
+    setText(title, profile?.companyName ?? words.chat);
+    setText(subtitle, profile ? words.whoAnswers(profile.agentName[language]) : '');
     switcher.lang = OTHER_LANGUAGE[language].lang;
     setText(switcher, OTHER_LANGUAGE[language].name);
     close.ariaLabel = words.close;

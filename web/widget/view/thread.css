@@ -14,6 +14,27 @@
   padding: 4px 18px 12px;
 }
 
+.greeting {
+  display: grid;
+  gap: 8px;
+  padding-block: 32px 12px;
+}
+
+.greeting .icon {
+  width: 32px;
+  height: 32px;
+}
+
+.greeting h3 {
+  font-size: 28px;
+  line-height: 40px;
+  overflow-wrap: anywhere;
+}
+
+.greeting p {
+  color: var(--second);
+}
+
 .earlier {
   display: block;
   margin: 12px auto 0;
@@ -55,6 +76,11 @@
 
 .body:lang(ar) {
   line-height: 26px;
+}
+
+/* A phone number stays on one line where it fits. */
+.body span {
+  display: inline-block;
 }
 
 .body a {

@@ -1,6 +1,6 @@
 // The scrolling part of the panel: the greeting, the messages and the choices on offer.
 import type { Chat } from '../chat';
-import type { ChatState } from '../state';
+import { isNewChat, type ChatState } from '../state';
 import { STRINGS } from '../strings';
 import { createChoices } from './choices';
 import { button, el, setChildren, setText } from './dom';
@@ -46,18 +46,17 @@ export function createThread(chat: Chat): HTMLElement {
   return thread;
 }
 
-/** Shown here and never stored, so that opening the panel starts no conversation. */
+/** Stands in an empty thread and is never stored, so opening the panel starts no conversation. */
 function createGreeting(chat: Chat): HTMLElement {
-  const name = el('b');
-  const text = el('p', { className: 'body' });
-  const author = el('div', { className: 'author' }, icon('agent'), name);
-  const greeting = el('div', { className: 'entry from-agent' }, author, text);
+  const hello = el('h3');
+  const offer = el('p');
+  const greeting = el('div', { className: 'greeting' }, icon('agent'), hello, offer);
 
-  chat.watch(({ language, profile, hasEarlier }) => {
-    const agentName = profile?.agentName[language] ?? '';
-    greeting.hidden = !profile || hasEarlier;
-    setText(name, agentName);
-    setText(text, STRINGS[language].greeting(agentName));
+  chat.watch((state) => {
+    const { language, profile } = state;
+    greeting.hidden = !isNewChat(state);
+    setText(hello, STRINGS[language].hello(profile?.agentName[language] ?? ''));
+    setText(offer, STRINGS[language].offer);
   });
   return greeting;
 }

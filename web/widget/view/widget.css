@@ -102,7 +102,11 @@ dialog {
   height: 30px;
 }
 
-.badge:not(:empty) {
+.badge:empty {
+  display: none;
+}
+
+.badge {
   position: absolute;
   inset-block-start: -4px;
   inset-inline-end: -4px;
@@ -167,7 +171,7 @@ dialog::backdrop {
   display: flex;
   align-items: center;
   gap: 4px;
-  padding-block: 12px;
+  padding-block: 8px;
   padding-inline: 18px 8px;
   border-block-end: 1px solid var(--border);
 }
@@ -186,13 +190,12 @@ dialog::backdrop {
 
 .head h2 {
   font-size: 20px;
-  line-height: 28px;
+  line-height: 32px;
 }
 
 .head p {
   color: var(--second);
   font-size: 13px;
-  line-height: 20px;
 }
 
 .banner:not(:empty) {

@@ -11,12 +11,7 @@ export interface Draft {
 
 export const EMPTY_DRAFT: Draft = { text: '' };
 
-const READY_LINES = [
-  'Can I talk to a person?',
-  'Book a service',
-  'كم سعر الباترول؟',
-  'أبغى أكلم موظف',
-];
+const READY_LINES = ['Can I talk to a person?', 'Book a service', 'كم سعر الباترول؟'];
 
 interface Props {
   draft: Draft;

@@ -8,7 +8,7 @@ interface Props {
   tenants: DemoTenant[];
 }
 
-const change = useCustomerStore.setState;
+const change = (facts: Partial<Customer>): unknown => useCustomerStore.setState(facts);
 
 export function Identity({ customer, tenants }: Props): ReactElement {
   return (

@@ -1,6 +1,6 @@
 .fields {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(auto-fit, minmax(190px, 1fr));
   gap: 8px;
 }
 
@@ -40,7 +40,7 @@
 .chat {
   display: flex;
   flex-direction: column-reverse;
-  height: clamp(300px, 100vh - 560px, 640px);
+  height: clamp(300px, 100vh - 510px, 640px);
   padding: 0 12px 8px;
   overflow-y: auto;
   border: 1px solid var(--border);

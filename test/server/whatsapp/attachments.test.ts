@@ -127,7 +127,7 @@ it('leaves a note when the outage does not end', async () => {
   whatsapp.faults.media.push(...Array(10).fill(META.outage));
 
   for (let sweeps = 0; sweeps < 10; sweeps++) {
-    clock.advance(HOUR_MS);
+    clock.advance(4 * HOUR_MS);
     await resumeCopies(server);
   }
 

@@ -14,7 +14,7 @@ import type { Server } from '../functions/src/server';
 const USAGE = `Usage:
   npm run operator -- create-company --project my-project \\
     --company oasis --name "Oasis Cars" \\
-    --admin-name "Huda Rahman" --admin-email huda@oasis.example \\
+    --admin-name "Mona Aziz" --admin-email mona@oasis.example \\
     --location "Dubai showroom" --time-zone Asia/Dubai --country AE --currency AED
 
   npm run operator -- set-features --project my-project --company oasis --reactivation on`;

@@ -19,7 +19,7 @@ import { requireLocation } from './locations';
 type Accounts = Pick<Server, 'db' | 'auth'>;
 
 /** The id shows which company began an account, even before it has claims or a document. */
-export function accountIdFor(tenantId: string, email: string): string {
+function accountIdFor(tenantId: string, email: string): string {
   return createHash('sha256').update(`${tenantId}/${email}`).digest('hex').slice(0, 28);
 }
 

@@ -26,6 +26,8 @@ export function Dialog({ title, look, onClose, children }: Props): ReactElement 
 
   useLayoutEffect(() => {
     const dialog = ref.current;
+    // Otherwise Android's back button would close it, with whatever was typed.
+    dialog?.setAttribute('closedby', 'none');
     dialog?.showModal();
     dialog?.querySelector('input')?.focus();
     return () => dialog?.close();
@@ -43,7 +45,7 @@ export function Dialog({ title, look, onClose, children }: Props): ReactElement 
       className={`dialog dialog-${look}`}
       role={look === 'question' ? 'alertdialog' : undefined}
       aria-labelledby={titleId}
-      closedby="none"
+
       onKeyDown={closeOnEscape}
     >
       <div className="dialog-head">

@@ -1,6 +1,7 @@
 // A list and its rows. What people wrote is isolated, so that it reads in its own direction.
 import type { ReactElement, ReactNode } from 'react';
 
+import { inReadingOrder } from '../../../domain/bidi';
 import { detectLanguage, directionOf } from '../../../domain/language';
 
 interface RowsProps {
@@ -48,16 +49,21 @@ export function Row({
               </span>
             ))}
           </p>
-          {text && (
-            <p className="row-text" dir={directionOf(detectLanguage(text) ?? 'en')}>
-              {text}
-            </p>
-          )}
+          {text && <RowText text={text} />}
           {problem && <p className="error">{problem}</p>}
         </div>
         {chips && <div className="row-chips">{chips}</div>}
       </div>
       {children && <div className="row-buttons">{children}</div>}
     </li>
+  );
+}
+
+function RowText({ text }: { text: string }): ReactElement {
+  const language = detectLanguage(text) ?? 'en';
+  return (
+    <p className="row-text" dir={directionOf(language)}>
+      {inReadingOrder(text, language)}
+    </p>
   );
 }

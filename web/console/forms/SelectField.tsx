@@ -1,6 +1,8 @@
+import { chevronDownOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
+import { Icon } from '../components/Icon';
 import { Field, type FieldProps } from './Field';
 
 export interface Option {
@@ -16,13 +18,16 @@ export function SelectField({
   return (
     <Field {...field}>
       {(control) => (
-        <select {...control} {...register(field.name)}>
-          {options.map(({ id, name }) => (
-            <option key={id} value={id}>
-              {name}
-            </option>
-          ))}
-        </select>
+        <div className="select">
+          <select {...control} {...register(field.name)}>
+            {options.map(({ id, name }) => (
+              <option key={id} value={id}>
+                {name}
+              </option>
+            ))}
+          </select>
+          <Icon icon={chevronDownOutline} />
+        </div>
       )}
     </Field>
   );

@@ -27,7 +27,7 @@ const KINDS = {
 
 interface Props extends FieldProps {
   kind?: keyof typeof KINDS;
-  dir?: 'ltr' | 'rtl';
+  dir?: 'rtl' | 'auto';
 }
 
 export function TextField({ kind = 'text', dir, ...field }: Props): ReactElement {

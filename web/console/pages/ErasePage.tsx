@@ -37,7 +37,12 @@ export function ErasePage(): ReactElement {
   return (
     <Page title={t('erase.title')} intro={t('erase.intro')}>
       <Form form={form} className="filters" onSubmit={({ text }) => setWanted(text)}>
-        <TextField name="text" label={t('erase.search')} whenInvalid={t('erase.start')} />
+        <TextField
+          name="text"
+          dir="auto"
+          label={t('erase.search')}
+          whenInvalid={t('erase.start')}
+        />
         <Button type="submit" look="main" label={t('erase.find')} />
       </Form>
       <div className="card">

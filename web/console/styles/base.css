@@ -20,7 +20,6 @@ body:lang(ar) {
 
 h1 {
   font-size: 1.75rem;
-  line-height: 1.4;
 }
 
 h2,

@@ -82,18 +82,24 @@
   font-weight: 500;
 }
 
+/* Each detail has a dot before it. The one that would open a line falls outside, and is cut off. */
 .row-details {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 20px;
+  overflow-x: clip;
   color: var(--second);
   font-size: 0.8125rem;
 }
 
 .row-details > span {
-  display: inline-block;
+  position: relative;
 }
 
-.row-details > span:not(:last-child)::after {
+.row-details > span::before {
   content: '·';
-  margin-inline: 8px;
+  position: absolute;
+  inset-inline-start: -12px;
 }
 
 .row-text {
@@ -160,4 +166,10 @@
 .empty > .icon {
   --icon-size: 64px;
   color: var(--outline);
+}
+
+@media (width < 24rem) {
+  .avatar {
+    display: none;
+  }
 }

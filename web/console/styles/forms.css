@@ -48,22 +48,40 @@ legend {
   flex: 1 1 10rem;
 }
 
+.filters > .field:has(select) {
+  flex-basis: 18rem;
+}
+
 /* A button beside a field lines up with the box, under the label. */
 :is(.filters, .shift) > .button {
   min-block-size: 48px;
   margin-block-start: calc(1lh + 4px);
 }
 
-.search {
+.search,
+.select {
   position: relative;
 }
 
-.search .icon {
+:is(.search, .select) .icon {
   position: absolute;
   inset-block: 0;
-  inset-inline-start: 16px;
   margin-block: auto;
   color: var(--faint);
+  pointer-events: none;
+}
+
+.select .icon {
+  inset-inline-end: 12px;
+}
+
+.select select {
+  padding-inline-end: 40px;
+  appearance: none;
+}
+
+.search .icon {
+  inset-inline-start: 16px;
 }
 
 .search input {
@@ -169,4 +187,11 @@ legend {
 .shift label {
   color: var(--second);
   font-weight: 400;
+}
+
+/* On a small phone the clock icon would cover AM and PM. */
+@media (width < 24rem) {
+  .shift ::-webkit-calendar-picker-indicator {
+    display: none;
+  }
 }

@@ -24,7 +24,6 @@
 .brand {
   font-size: 1.75rem;
   font-weight: 700;
-  line-height: 1.4;
 }
 
 .side nav a {
@@ -106,12 +105,12 @@
 
 .doorway-brand .icon {
   --icon-size: 40px;
+  margin-block-end: -16px;
   color: var(--orange);
 }
 
 .doorway-brand h1 {
   font-size: 3rem;
-  line-height: 1.25;
 }
 
 @media (width < 52rem) {

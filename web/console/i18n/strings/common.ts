@@ -51,7 +51,7 @@ export const field = {
   },
   tooSmall: { en: 'Enter {{limit}} or more.', ar: 'أدخل {{limit}} أو أكثر.' },
   tooLarge: { en: 'Enter {{limit}} or less.', ar: 'أدخل {{limit}} أو أقل.' },
-  notWhole: { en: 'Enter a whole number.', ar: 'أدخل عدداً صحيحاً.' },
+  notWhole: { en: 'Enter a whole number, without a dot.', ar: 'أدخل عدداً صحيحاً بلا نقطة.' },
   invalid: { en: 'Check this value.', ar: 'راجع هذه القيمة.' },
 } as const satisfies Strings;
 

@@ -99,7 +99,7 @@ export const reactivation = {
   quietDays: { en: 'Days of silence before writing', ar: 'أيام الانقطاع قبل المراسلة' },
   template: { en: 'Template', ar: 'القالب' },
   templateHint: {
-    en: "Its first blank gets the customer's name, and its second the model. Meta charges for each message.",
-    ar: 'يُملأ الفراغ الأول باسم العميل والثاني بالطراز. تحتسب Meta رسماً على كل رسالة.',
+    en: "Its first blank gets the customer's name, and its second the model. A lead gets it only if it is approved in their language. Meta charges for each message.",
+    ar: 'يُملأ الفراغ الأول باسم العميل والثاني بالطراز. لا يصل إلى العميل إلا إن كان معتمداً بلغته. تحتسب Meta رسماً على كل رسالة.',
   },
 } as const satisfies Strings;

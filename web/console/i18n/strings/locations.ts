@@ -29,6 +29,10 @@ export const hours = {
     en: 'A shift may run past midnight, as from 21:00 to 01:00.',
     ar: 'يمكن أن تمتد الفترة بعد منتصف الليل، كأن تكون من 21:00 إلى 01:00.',
   },
+  copySunday: {
+    en: "Use Sunday's hours on every open day",
+    ar: 'تطبيق ساعات الأحد على كل أيام العمل',
+  },
   closed: { en: 'Closed', ar: 'مغلق' },
   shift: { en: '{{opens}} to {{closes}}', ar: '{{opens}} إلى {{closes}}' },
   opens: { en: 'Opens', ar: 'يفتح' },
@@ -44,10 +48,7 @@ export const hours = {
   occasion: { en: 'Occasion', ar: 'المناسبة' },
   from: { en: 'From', ar: 'من' },
   to: { en: 'To', ar: 'إلى' },
-  badLastDay: {
-    en: 'Choose the first day, or a later one.',
-    ar: 'اختر اليوم الأول نفسه أو يوماً بعده.',
-  },
+  badLastDay: { en: 'Choose the same day or a later one.', ar: 'اختر اليوم نفسه أو يوماً بعده.' },
   onTheseDays: { en: 'Hours on each of these days', ar: 'الساعات في كل يوم من هذه الأيام' },
   deleteExceptionEffect: {
     en: 'The usual opening hours apply on these days again.',

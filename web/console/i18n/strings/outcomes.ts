@@ -1,6 +1,8 @@
 import type { Strings } from '../../../../domain/strings/catalogue';
+import { outcomeTerms } from '../../../../domain/strings/outcomeTerms';
 
 export const outcomes = {
+  ...outcomeTerms,
   title: { en: 'Outcomes', ar: 'النتائج' },
   intro: {
     en: 'The leads, service bookings and valuation requests that chats produced.',
@@ -15,35 +17,11 @@ export const outcomes = {
     en: 'Nothing on these days. Try other dates.',
     ar: 'لا شيء في هذه الأيام. جرّب تواريخ أخرى.',
   },
-  markDone: { en: 'Mark done', ar: 'تحديد كمنجز' },
-  markDoneQuestion: { en: 'Mark this as done?', ar: 'تحديد هذه النتيجة كمنجزة؟' },
+  markDone: { en: 'Mark done', ar: 'تحديد كمكتمل' },
+  markDoneQuestion: { en: 'Mark this as done?', ar: 'تحديد هذه النتيجة كمكتملة؟' },
   markDoneEffect: {
     en: 'The team sees it as done, and a lead is not contacted again. This cannot be undone.',
-    ar: 'يراها الفريق منجزة، ولا يُعاد التواصل مع العميل المحتمل. لا يمكن التراجع عن ذلك.',
-  },
-  kilometres: { en: '{{distance}} km', ar: '{{distance}} كم' },
-  type: {
-    lead: { en: 'Lead', ar: 'عميل محتمل' },
-    appointment: { en: 'Service booking', ar: 'حجز صيانة' },
-    valuation: { en: 'Valuation request', ar: 'طلب تقييم' },
-  },
-  status: {
-    new: { en: 'New', ar: 'جديد' },
-    contacted: { en: 'Contacted', ar: 'تم التواصل' },
-    done: { en: 'Done', ar: 'منجز' },
-  },
-  term: {
-    purchase: { en: 'Purchase', ar: 'شراء' },
-    test_drive: { en: 'Test drive', ar: 'تجربة قيادة' },
-    routine: { en: 'Routine service', ar: 'صيانة دورية' },
-    oil_change: { en: 'Oil change', ar: 'تغيير زيت' },
-    brakes: { en: 'Brakes', ar: 'الفرامل' },
-    tyres: { en: 'Tyres', ar: 'الإطارات' },
-    battery: { en: 'Battery', ar: 'البطارية' },
-    air_conditioning: { en: 'Air conditioning', ar: 'التكييف' },
-    inspection: { en: 'Inspection', ar: 'فحص' },
-    bodywork: { en: 'Bodywork', ar: 'سمكرة ودهان' },
-    repair: { en: 'Repair', ar: 'إصلاح' },
+    ar: 'يراها الفريق مكتملة، ولا يُعاد التواصل مع العميل المحتمل. لا يمكن التراجع عن ذلك.',
   },
   column: {
     createdAt: { en: 'Created', ar: 'تاريخ الإنشاء' },

@@ -7,7 +7,6 @@ import { Chip } from '../../components/Chip';
 import { ConfirmChange } from '../../components/ConfirmChange';
 import { DialogButton } from '../../components/DialogButton';
 import { EditButton } from '../../components/EntryButtons';
-import { Question } from '../../components/Question';
 import { Row } from '../../components/Rows';
 import { useLocationName } from '../../hooks/useSetUp';
 import { PersonForm } from './PersonForm';

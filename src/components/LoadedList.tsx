@@ -1,9 +1,9 @@
 // A short live list, or else why there is none to show.
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Live } from '../hooks/useLive';
-import { useServerInReach } from '../hooks/useWorkplace';
-import { ErrorState, LoadingState } from './PageState';
+import { AwaitingData } from './AwaitingData';
 
 interface Props {
   live: Live<unknown>;
@@ -12,8 +12,13 @@ interface Props {
 }
 
 export function LoadedList({ live, rows, whenEmpty }: Props): ReactNode {
-  const isServerInReach = useServerInReach();
+  const { t } = useTranslation();
   if (live.data !== undefined) return rows.length > 0 ? rows : whenEmpty;
-  if (live.error || !isServerInReach) return <ErrorState onRetry={() => void live.refresh()} />;
-  return <LoadingState />;
+  return (
+    <AwaitingData
+      hasFailed={live.error !== null}
+      onRetry={() => void live.refresh()}
+      offlineMessage={t('common.needsConnection')}
+    />
+  );
 }

@@ -20,7 +20,7 @@ module.exports = {
     {
       ...onNode,
       displayName: 'server',
-      testMatch: ['<rootDir>/test/{rules,server}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{rules,server,faults}/**/*.test.ts'],
     },
     ...phoneProjects,
   ],

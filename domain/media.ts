@@ -3,8 +3,6 @@
 import { idSchema } from './fields';
 import type { ChatKey } from './paths';
 
-export { MAX_MEDIA_BYTES, MAX_PHOTO_BYTES, PHOTO_LONG_EDGE_PX } from './limits';
-
 /** GET reads the file and PUT uploads it. A file has the id of the message that carries it. */
 export function mediaPath(chat: ChatKey, messageId: string): string {
   return `/media/${chat.tenantId}/${chat.conversationId}/${messageId}`;

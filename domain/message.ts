@@ -6,8 +6,6 @@ import { idSchema, instantSchema, orNull } from './fields';
 import { languageSchema } from './language';
 import { MAX_BODY_LENGTH } from './limits';
 
-export { MAX_BODY_LENGTH };
-
 /** What a person may send or note. firestore.rules holds the same limits. */
 export const bodySchema = z.string().trim().min(1).max(MAX_BODY_LENGTH);
 

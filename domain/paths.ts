@@ -1,4 +1,4 @@
-// Where the documents that staff can read live. Server-only ones: functions/src/serverPaths.ts.
+// Where the documents that staff can read live. docs/data.md lists the server-only ones too.
 
 export interface ChatKey {
   tenantId: string;

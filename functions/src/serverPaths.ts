@@ -1,4 +1,4 @@
-// Documents that no client may read or write. firestore.rules opens none of these paths.
+// Server-only documents that several jobs share. firestore.rules opens none of these paths.
 import { paths, type ChatKey, type UserKey } from '../../domain/paths';
 
 export const serverPaths = {

@@ -1,6 +1,6 @@
 // A chat is unread while it waits for a person and holds a message that this user has not seen.
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
@@ -27,14 +27,11 @@ export function useIsUnread(): (conversation: Conversation) => boolean {
     pinned: true,
   });
 
-  return useMemo(() => {
-    if (!markers) return () => false;
-    const stored = new Map(markers.map(({ id, arrivals }) => [id, arrivals]));
-    return (conversation: Conversation) => {
-      const read = Math.max(stored.get(conversation.id) ?? 0, readHere[conversation.id] ?? 0);
-      return waitsForPerson(conversation) && conversation.arrivals > read;
-    };
-  }, [markers, readHere]);
+  return (conversation) => {
+    if (!markers || !waitsForPerson(conversation)) return false;
+    const marker = markers.find(({ id }) => id === conversation.id);
+    return conversation.arrivals > Math.max(marker?.arrivals ?? 0, readHere[conversation.id] ?? 0);
+  };
 }
 
 /** Keeps a chat read for as long as its screen is in front of the user. */

@@ -12,7 +12,7 @@ import { stageFile, type MediaFile } from '../media/store';
 import type { Server } from '../server';
 import { tryUse, type RateLimit } from '../throttle';
 import { findPhoneNumber } from './phoneNumber';
-import { nextSequence } from './sequence';
+import { reserveSequence } from './sequence';
 import type { Visitor } from './visitors';
 
 const TEXTS_A_VISITOR: RateLimit = { name: 'web chat messages', uses: 20, windowMs: MINUTE_MS };
@@ -79,9 +79,9 @@ async function addToThread(
   { chat, location }: Visitor,
   { language, ...content }: Sent & Omit<Incoming['message'], 'sentAt'>,
 ): Promise<'stored' | 'duplicate'> {
-  const sequence = await nextSequence(server, transaction, chat);
+  const { sequence, take } = await reserveSequence(server, transaction, chat);
   const phone = findPhoneNumber(content.body ?? '', location.country);
-  return storeCustomerMessage(server, transaction, {
+  const result = await storeCustomerMessage(server, transaction, {
     chat,
     opening: {
       locationId: location.id,
@@ -93,4 +93,6 @@ async function addToThread(
     customer: phone ? { phone } : {},
     message: { ...content, sentAt: server.now(), sequence },
   });
+  if (result === 'stored') take();
+  return result;
 }

@@ -6,13 +6,29 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { paths, type ChatKey } from '../../../domain/paths';
 import type { Server } from '../server';
 
+type Store = Pick<Server, 'db' | 'now'>;
+
+/** For a transaction with more to read: it calls `take` once it is ready to write. */
+export async function reserveSequence(
+  server: Store,
+  transaction: Transaction,
+  chat: ChatKey,
+): Promise<{ sequence: number; take: () => void }> {
+  const counter = await transaction.get(
+    server.db.doc(`${paths.conversation(chat)}/counters/sequence`),
+  );
+  // Starting from the clock keeps a page that stayed open in step, if its thread was erased.
+  const sequence = counter.exists ? Number(counter.get('last')) + 1 : server.now().getTime();
+  return { sequence, take: () => transaction.set(counter.ref, { last: sequence }) };
+}
+
+/** Reads and then writes, so the caller makes any reads of its own first. */
 export async function nextSequence(
-  server: Pick<Server, 'db' | 'now'>,
+  server: Store,
   transaction: Transaction,
   chat: ChatKey,
 ): Promise<number> {
-  const messages = server.db.collection(paths.messages(chat));
-  const [last] = (await transaction.get(messages.orderBy('sequence', 'desc').limit(1))).docs;
-  // Starting from the clock keeps a page that stayed open in step, if its thread was erased.
-  return last ? Number(last.get('sequence')) + 1 : server.now().getTime();
+  const { sequence, take } = await reserveSequence(server, transaction, chat);
+  take();
+  return sequence;
 }

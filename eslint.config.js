@@ -3,7 +3,7 @@ const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier/flat');
 const typescript = require('typescript-eslint');
 
-const TESTS = ['test/**', '**/*.test.{ts,tsx}'];
+const TESTS = ['test/**', 'bench/phone/**', '**/*.test.{ts,tsx}'];
 const PHONE = ['index.ts', 'App.tsx', 'src/**'];
 
 /** Refuses a relative import that climbs into one of these top-level folders. */

@@ -83,7 +83,7 @@ const sheetScenes: Scene[] = [
   inDemo('sheet-record', HELD_BY_SARA, ...RECORD),
   { ...inDemo('sheet-assign', HELD_BY_SARA, menu.open, menu.assign), as: 'khalid' },
   inDemo('sheet-dismiss', 'Rashid Saleh', conversation.dismiss),
-  inFullThread('sheet-send-again', 'failures', thread.retry),
+  inFullThread('sheet-send-again', 'unconfirmed', thread.retry),
 ];
 
 const outcomeScenes: Scene[] = [

@@ -115,6 +115,15 @@ const SCRIPTS = {
       failure: 'maybe_sent',
     },
   ],
+  unconfirmed: (say, staffId) => [
+    {
+      author: 'staff',
+      staffId,
+      body: say('It is ready.', 'السيارة جاهزة.'),
+      deliveryState: 'failed',
+      failure: 'maybe_sent',
+    },
+  ],
 } satisfies Record<string, Script>;
 
 export type ThreadName = keyof typeof SCRIPTS;

@@ -74,7 +74,7 @@ function Panel({ title, onClose, children, footer }: PanelProps): ReactElement {
               variant="sheetTitle"
               align="start"
               numberOfLines={2}
-              style={styles.fill}
+              style={styles.title}
             >
               {title}
             </PersonText>
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderBottomWidth: 1,
   },
+  title: { flex: 1, marginVertical: space.xs },
   body: { paddingHorizontal: 20, paddingBottom: space.lg },
   footer: { gap: space.sm },
 });

@@ -5,7 +5,23 @@ import {
   getIosApplicationReleaseTypeAsync,
   getIosPushNotificationServiceEnvironmentAsync,
 } from 'expo-application';
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  addPushTokenListener,
+  AndroidImportance,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
+  getDevicePushTokenAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  unregisterForNotificationsAsync,
+  type Notification,
+  type NotificationResponse,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { ANDROID_CHANNELS, pushDataSchema, SUMMARY_TAG, type PushData } from '../../domain/push';
@@ -14,23 +30,22 @@ import type { Presentation, PushAddress, PushGateway, RegisterOptions } from '..
 const TICK_VIBRATION_MS = [0, 30];
 
 async function createChannels(names: RegisterOptions['channelNames']): Promise<void> {
-  const { HIGH, DEFAULT, LOW } = Notifications.AndroidImportance;
   await Promise.all([
-    Notifications.setNotificationChannelAsync(ANDROID_CHANNELS.alert, {
+    setNotificationChannelAsync(ANDROID_CHANNELS.alert, {
       name: names.alert,
-      importance: HIGH,
+      importance: AndroidImportance.HIGH,
       enableVibrate: true,
     }),
-    Notifications.setNotificationChannelAsync(ANDROID_CHANNELS.tick, {
+    setNotificationChannelAsync(ANDROID_CHANNELS.tick, {
       name: names.tick,
-      importance: DEFAULT,
+      importance: AndroidImportance.DEFAULT,
       sound: null,
       enableVibrate: true,
       vibrationPattern: TICK_VIBRATION_MS,
     }),
-    Notifications.setNotificationChannelAsync(ANDROID_CHANNELS.silent, {
+    setNotificationChannelAsync(ANDROID_CHANNELS.silent, {
       name: names.silent,
-      importance: LOW,
+      importance: AndroidImportance.LOW,
       sound: null,
       enableVibrate: false,
     }),
@@ -38,9 +53,9 @@ async function createChannels(names: RegisterOptions['channelNames']): Promise<v
 }
 
 async function isPermitted(mayAsk: boolean): Promise<boolean> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  const { granted, canAskAgain } = await getPermissionsAsync();
   if (granted || !mayAsk || !canAskAgain) return granted;
-  return (await Notifications.requestPermissionsAsync()).granted;
+  return (await requestPermissionsAsync()).granted;
 }
 
 async function routeOfThisBuild(): Promise<PushAddress['route'] | null> {
@@ -52,18 +67,18 @@ async function routeOfThisBuild(): Promise<PushAddress['route'] | null> {
   return environment === 'development' ? 'apns_sandbox' : 'apns';
 }
 
-function dataOf(notification: Notifications.Notification): PushData | undefined {
+function dataOf(notification: Notification): PushData | undefined {
   return pushDataSchema.safeParse(notification.request.content.data).data;
 }
 
 function presentBy(decide: (push: PushData) => Presentation): void {
-  function presentationOf(notification: Notifications.Notification): Presentation {
+  function presentationOf(notification: Notification): Presentation {
     // The app's own summary comes through here too, and is no new push.
     if (notification.request.content.data?.isLocal) return 'listed';
     const push = dataOf(notification);
     return push ? decide(push) : 'hidden';
   }
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification(notification) {
       const presentation = presentationOf(notification);
       return Promise.resolve({
@@ -91,20 +106,20 @@ export function createPushGateway(): PushGateway {
       const route = await routeOfThisBuild();
       if (route === null) return { status: 'unsupported' };
       if (!(await isPermitted(mayAsk))) return { status: 'denied' };
-      knownToken = String((await Notifications.getDevicePushTokenAsync()).data);
+      knownToken = String((await getDevicePushTokenAsync()).data);
       return { status: 'granted', address: { route, token: knownToken } };
     },
 
     async unregister() {
       knownToken = undefined;
-      await Notifications.dismissAllNotificationsAsync();
-      if (await routeOfThisBuild()) await Notifications.unregisterForNotificationsAsync();
+      await dismissAllNotificationsAsync();
+      if (await routeOfThisBuild()) await unregisterForNotificationsAsync();
     },
 
     onAddressChange(listener) {
       if (isRunningInExpoGo()) return () => undefined;
       // Asking for the token also fires this event, so only a different one counts.
-      const subscription = Notifications.addPushTokenListener(({ data }) => {
+      const subscription = addPushTokenListener(({ data }) => {
         if (knownToken !== undefined && data !== knownToken) listener();
       });
       return () => subscription.remove();
@@ -116,19 +131,19 @@ export function createPushGateway(): PushGateway {
     },
 
     onOpen(listener) {
-      function report(response: Notifications.NotificationResponse | null): void {
+      function report(response: NotificationResponse | null): void {
         const push = response && dataOf(response.notification);
         if (!push) return;
-        Notifications.clearLastNotificationResponse();
+        clearLastNotificationResponse();
         listener(push);
       }
-      report(Notifications.getLastNotificationResponse());
-      const subscription = Notifications.addNotificationResponseReceivedListener(report);
+      report(getLastNotificationResponse());
+      const subscription = addNotificationResponseReceivedListener(report);
       return () => subscription.remove();
     },
 
     async showSummary(text, latest) {
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: SUMMARY_TAG,
         content: {
           title: text,

@@ -6,10 +6,9 @@ import { pushAboutMessage } from '../../functions/src/push/dispatch';
 import { expectStored } from '../support/app/account';
 import { tap } from '../support/app/gestures';
 import { launchApp } from '../support/app/phone';
-import { routePushes } from '../support/app/pushRoute';
+import { storedTokens } from '../support/app/pushRoute';
 import { controlClock, passTime, pressAndroidBack } from '../support/app/system';
 import { aMessage } from '../support/builders';
-import { customerWrites } from '../support/customer';
 import { aLiveCompany, live } from '../support/liveCompany';
 
 async function goAway(choice: string | RegExp) {
@@ -21,24 +20,27 @@ it('acceptance 9: Away for 10 min stops pushes, and then the status shows Availa
   const { sara, addChatHeldBy } = await aLiveCompany();
   const chat = await addChatHeldBy(sara);
   controlClock();
-  const arrived = await routePushes(sara, await launchApp(sara));
-  const push = { send: jest.fn() };
+  const phone = await launchApp(sara);
+  await waitFor(async () => expect(await storedTokens(sara)).toHaveLength(1));
+  // The dispatch runs in this process, as a trigger that sends nothing gives no sign of finishing.
+  const push = { send: jest.fn((_device, { data }) => phone.push.deliver(data)) };
+  const dispatch = (id: string) =>
+    pushAboutMessage({ ...live, push }, chat, aMessage({ id, author: 'customer' }));
 
   await goAway(/^10 min/);
   await expectStored(sara, { status: 'away' });
-  // Run in this process, because a trigger that sends nothing gives no sign of having finished.
-  await pushAboutMessage({ ...live, push }, chat, aMessage({ author: 'customer' }));
-  await passTime(9 * MINUTE_MS);
+  await passTime(8 * MINUTE_MS);
+  await dispatch('during');
 
   expect(push.send).not.toHaveBeenCalled();
   expect(screen.getByRole('button', { name: /^Away until/ })).toBeOnTheScreen();
 
-  await passTime(MINUTE_MS);
+  await passTime(2 * MINUTE_MS);
+  await dispatch('after');
 
+  expect(push.send).toHaveReturnedWith('alert');
   expect(screen.getByRole('button', { name: 'Available' })).toBeOnTheScreen();
   await expectStored(sara, { status: 'available', awayUntil: null });
-  await customerWrites(live, chat, 'Are you back?');
-  await waitFor(() => expect(arrived).toEqual([{ body: 'Are you back?', shown: 'alert' }]));
 });
 
 it('ends a timed Away on a phone that is offline', async () => {
@@ -92,7 +94,7 @@ describe('going Away "Until I return" while a customer waits', () => {
     await company.addChatHeldBy(company.yousef);
     await launchApp(company.sara);
     await goAway('Until I return');
-    await screen.findByText('A customer is waiting for you');
+    await screen.findByText('A customer is waiting');
     return { company, chat };
   }
 

@@ -15,8 +15,8 @@ export const status = {
   waiting: {
     title: {
       en: {
-        one: 'A customer is waiting for you',
-        other: '{{count}} customers are waiting for you',
+        one: 'A customer is waiting',
+        other: '{{count}} customers are waiting',
       },
       ar: {
         zero: 'لا أحد ينتظرك',

@@ -16,8 +16,15 @@ const { menu } = conversation;
 const HELD_BY_SARA = { en: 'Priya Menon', ar: 'مريم الكعبي' };
 const RECORD = [menu.open, menu.recordOutcome];
 
-async function tapFromInbox({ tap }: Stage, ...taps: Words[]): Promise<void> {
-  for (const words of [inbox.title, ...taps]) await tap(words);
+async function tapFromInbox(
+  { page, tap }: Stage,
+  customer: Words,
+  ...taps: Words[]
+): Promise<void> {
+  await tap(inbox.title);
+  await tap(customer);
+  await page.getByTestId('thread').waitFor();
+  for (const words of taps) await tap(words);
 }
 
 /** Resolves to the id of the thread's company. */
@@ -28,8 +35,8 @@ async function openFullThread(stage: Stage, name: ThreadName, ...taps: Words[]):
   return lead.tenantId;
 }
 
-function inDemo(name: string, ...taps: Words[]): Scene {
-  return { name, arrange: (stage) => tapFromInbox(stage, ...taps) };
+function inDemo(name: string, customer: Words, ...taps: Words[]): Scene {
+  return { name, arrange: (stage) => tapFromInbox(stage, customer, ...taps) };
 }
 
 function inFullThread(name: string, threadName: ThreadName, ...taps: Words[]): Scene {

@@ -48,6 +48,7 @@ html:has(.dialog[open]) {
 }
 
 .dialog-body {
+  grid-auto-rows: max-content;
   display: grid;
   gap: 16px;
   padding: 8px 24px 24px;

@@ -71,7 +71,7 @@ const detailsSchema = z.object({
 export type Details = z.infer<typeof detailsSchema>;
 
 export const dialogueSchema = z.object({
-  /** Null until the agent has spoken. */
+  /** Null until the customer has written a word. */
   language: orNull(languageSchema),
   /** `back` lasts from Hand back until the agent next speaks. */
   stage: z.enum(['new', 'talking', 'back']).default('new'),

@@ -1,6 +1,7 @@
 // The dialogue, with no database in it: understand the messages, decide, say it.
 import { askNext, diaryDateFor } from './decide/askNext';
 import type { Decision, Situation } from './decide/decision';
+import { expectationOf } from './decide/jobs';
 import { react } from './decide/react';
 import type { Dialogue } from './dialogue';
 import type { LanguageModel } from './model/client';
@@ -30,7 +31,12 @@ export async function respond(
   situation: Situation,
   { model, freeSlotsFrom }: Helpers,
 ): Promise<Response> {
-  const reading = await understand(heard, before, situation, model);
+  const reading = await understand(
+    heard,
+    expectationOf(before, situation.isReachable),
+    situation,
+    model,
+  );
 
   const reacted = react(before, reading, situation);
   const diaryDate = diaryDateFor(reacted, situation);
@@ -44,8 +50,8 @@ export async function respond(
   const typed = heard.messages
     .filter((message) => !message.choiceId)
     .map((message) => message.body ?? '');
-  const language = typed.reduce(replyLanguage, before.language) ?? situation.chatLanguage;
-  const voice = voiceOf(language, situation.location);
+  const language = typed.reduce(replyLanguage, before.language);
+  const voice = voiceOf(language ?? situation.chatLanguage, situation.location);
   const facts = decision.facts.map((fact) => sayFact(fact, situation, voice)).join('\n\n');
   const answer = model && facts ? await reword(model, facts, typed) : facts;
 

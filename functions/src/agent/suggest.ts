@@ -10,11 +10,9 @@ import { paths, type ChatKey } from '../../../domain/paths';
 import type { User } from '../../../domain/user';
 import { readConversation } from '../conversations/store';
 import type { Server } from '../server';
-import { draftReply } from './draft/draftReply';
 import { reword } from './model/reword';
 import { readEndOfThread, readSetting } from './reads';
 import { voiceOf } from './say/voice';
-import { understand } from './understand/understand';
 
 const OUTCOMES_READ = 5;
 
@@ -27,10 +25,13 @@ export async function suggestReply(
   const conversation = await readConversation(server, chat);
   if (!conversation) throw new HttpsError('not-found', 'There is no such conversation.');
 
-  const [setting, thread, outcomes] = await Promise.all([
+  const [setting, thread, outcomes, { understand }, { draftReply }] = await Promise.all([
     readSetting(server, conversation),
     readEndOfThread(server, conversation),
     readLatestOutcomes(server, chat),
+    // Loaded at first use, as in a turn.
+    import('./understand/understand'),
+    import('./draft/draftReply'),
   ]);
   const basedOn = thread.findLast(({ author }) => author === 'customer') ?? thread.at(-1);
   if (!basedOn) throw new HttpsError('failed-precondition', 'The conversation has no messages.');

@@ -10,7 +10,7 @@ import { commitFailure, commitResponse, commitSilence, isAgentDue, isReachable }
 import type { Situation } from './decide/decision';
 import { dialogueSchema, type Dialogue } from './dialogue';
 import { readArrivals, readEndOfThread, readFreeSlots, readSetting } from './reads';
-import { respond, type Helpers } from './respond';
+import type { Helpers } from './respond';
 import { resume } from './resume';
 
 /** A dialogue that an older release stored in another shape starts afresh. */
@@ -37,11 +37,13 @@ async function answer(
   conversation: Conversation,
   stored: Dialogue,
 ): Promise<void> {
-  const [setting, thread, arrived, customer] = await Promise.all([
+  const [setting, thread, arrived, customer, { respond }] = await Promise.all([
     readSetting(server, conversation),
     readEndOfThread(server, conversation),
     readArrivals(server, conversation),
     readCustomer(server, chat),
+    // Loading builds the word tables, which functions that never take a turn must not wait for.
+    import('./respond'),
   ]);
   const { dialogue, unanswered, wasHandedBack, owesReply } = resume(
     stored,

@@ -1,7 +1,9 @@
 // The second half of deciding: the question that the reply ends with.
 import { addDays, localDate, localTime } from '../../../../domain/localTime';
 import type { Dialogue, Question } from '../dialogue';
+import type { Car } from '../reading';
 import { withDetails, withRemark, type Decision, type Situation } from './decision';
+import { listedModels } from './facts';
 import { FORGOTTEN_TO_REDO, nextQuestionOf } from './jobs';
 import { matchWish } from './slots';
 
@@ -72,7 +74,11 @@ function openQuestion(decision: Decision, before: Dialogue, situation: Situation
     const wasWaiting = before.jobs.indexOf(job) > 0 && dialogue.jobs.length < before.jobs.length;
     return wasWaiting ? 'resume' : nextQuestionOf(job, dialogue, situation.isReachable);
   }
-  if (facts.some((fact) => fact.kind === 'models')) return 'nextStep';
+  const priced = facts.find((fact) => fact.kind === 'models');
+  if (priced) {
+    const isListed = (car: Car): boolean => listedModels(car, situation.facts.models).length > 0;
+    return priced.cars.length === 0 || priced.cars.some(isListed) ? 'nextStep' : 'askTeam';
+  }
   if (outcome || facts.length > 0) return null;
 
   const { make, model } = dialogue.details;

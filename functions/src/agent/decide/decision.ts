@@ -6,7 +6,7 @@ import type { Dialogue, Question, Setting } from '../dialogue';
 import type { Car } from '../reading';
 
 export interface Situation extends Setting {
-  /** For when the agent has not spoken yet and the messages have no words. */
+  /** For as long as the customer has written no word. */
   chatLanguage: Language;
   /** The name that the channel gave, or empty. */
   customerName: string;
@@ -20,10 +20,11 @@ export interface Situation extends Setting {
   isSlotLost: boolean;
 }
 
-/** Something that the company entered. */
+/** Something that the company entered, or that the agent itself did. */
 export type Fact =
   | { kind: 'hours'; date: string | null }
   | { kind: 'address' }
+  | { kind: 'booking'; startsAt: Date }
   /** No cars means the whole range. */
   | { kind: 'models'; cars: Car[] }
   | { kind: 'answer'; index: number };
@@ -44,6 +45,8 @@ export type Remark =
   | 'dropped'
   | 'noted'
   | 'anyTime'
+  | 'noHurry'
+  | 'oneKindOfWork'
   | 'alreadyStored'
   | 'cannotAmend'
   | 'welcome'

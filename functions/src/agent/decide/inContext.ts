@@ -1,7 +1,7 @@
 // What words mean at this point of the dialogue: a "yes" to what, a change of what.
 import { localDate, localTime } from '../../../../domain/localTime';
-import type { Dialogue, Question, Setting } from '../dialogue';
-import { means, type Intent, type Reading } from '../reading';
+import { wasAsked, type Dialogue, type Question, type Setting } from '../dialogue';
+import { means, type Intent, type NamedCar, type Reading } from '../reading';
 import { jobsAskedFor } from './jobs';
 
 const YES_OR_NO: Partial<Record<Question, { yes: Intent; no: Intent }>> = {
@@ -25,6 +25,10 @@ export function inContext(reading: Reading, dialogue: Dialogue, setting: Setting
   const answers = dialogue.asked ? YES_OR_NO[dialogue.asked] : UNASKED;
   if (answers && means(reading, 'no')) intents.add(answers.no);
   else if (answers && means(reading, 'yes') && !means(reading, 'change')) intents.add(answers.yes);
+  // "OK, the Prado then" goes on with the agent.
+  const goesOn =
+    reading.cars.length + Object.keys(reading.stated).length + jobsAskedFor(reading).length > 0;
+  if (goesOn && !means(reading, 'ask_team')) intents.delete('ask_team');
 
   const [job] = dialogue.jobs;
   const { date, time, dayPart } = dialogue.details;
@@ -34,9 +38,12 @@ export function inContext(reading: Reading, dialogue: Dialogue, setting: Setting
   }
   if (!job && altersBooking(reading, dialogue, setting)) intents.add('change_appointment');
 
-  // "How much?" in the middle of a booking is about the work, which has no listed price.
+  // "How much?" in the middle of a job is about the work or their own car, not the price list.
   if (job === 'appointment' && reading.cars.length === 0 && intents.delete('price')) {
     intents.add('other_question');
+  }
+  if (job === 'valuation' && reading.cars.length === 0 && intents.delete('price')) {
+    intents.add('valuation');
   }
   // "And the Camry?" after a price asks for another price.
   const namesOnlyCar =
@@ -44,16 +51,24 @@ export function inContext(reading: Reading, dialogue: Dialogue, setting: Setting
     jobsAskedFor(reading).length === 0 &&
     !intents.has('purchase') &&
     !means(reading, 'other_question');
-  if (dialogue.asked === 'nextStep' && namesOnlyCar) intents.add('price');
+  if (!job && wasAsked(dialogue, 'nextStep', 'askTeam') && namesOnlyCar) intents.add('price');
 
   // "Call me on 050…" answers the question for a number.
   if (dialogue.asked === 'phone' && means(reading, 'gave_phone')) intents.delete('person');
 
-  const isTradeIn =
-    means(reading, 'valuation') && reading.cars.some((car) => car.whose === 'wanted');
-  if (isTradeIn) intents.add('purchase');
+  const cars = means(reading, 'valuation') ? asTradeIn(reading.cars) : reading.cars;
+  if (means(reading, 'valuation') && cars.some((car) => car.whose === 'wanted')) {
+    intents.add('purchase');
+  }
 
-  return { ...reading, intents: [...intents] };
+  return { ...reading, cars, intents: [...intents] };
+}
+
+/** In "trade my Altima for a Patrol", the second car is the one that they want. */
+function asTradeIn(cars: NamedCar[]): NamedCar[] {
+  const [first, second] = cars;
+  if (cars.length !== 2 || first?.whose !== 'own' || second?.whose !== null) return cars;
+  return first.model === second.model ? cars : [first, { ...second, whose: 'wanted' }];
 }
 
 /** "Make it Sunday" or "cancel that", right after booking. "See you tomorrow" alters nothing. */

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { outcomeDetailsSchema, type Brief, type OutcomeDetails } from '../../../../domain/outcome';
 import { shorten } from '../../../../domain/text';
-import type { Details, Dialogue, Job, Question } from '../dialogue';
+import type { Details, Dialogue, Expectation, Job, Question } from '../dialogue';
 import { known, means, type Intent, type Reading } from '../reading';
 
 /** Well within what an outcome's fields can hold. */
@@ -56,6 +56,16 @@ export function nextQuestionOf(
     ([question, isAnswered]) => !isAnswered && !skipped.includes(question),
   );
   return open?.[0] ?? 'confirm';
+}
+
+/** A customer may pass over the offer of a colleague, and answer the job's open question instead. */
+export function expectationOf(dialogue: Dialogue, isReachable: boolean): Expectation {
+  const { asked, jobs } = dialogue;
+  const [job] = jobs;
+  return {
+    jobs,
+    asked: job && asked === 'askTeam' ? nextQuestionOf(job, dialogue, isReachable) : asked,
+  };
 }
 
 export function carName(...parts: (string | number | null | undefined)[]): string | null {

@@ -68,7 +68,13 @@ function learnAmounts({ stated }: Reading, dialogue: Dialogue): Partial<Details>
   });
 }
 
-function learnVisit(reading: Reading, { details }: Dialogue): Partial<Details> {
+/** "And an oil change too" must not take the place of the brakes. */
+export function addsWork(reading: Reading, { jobs, details }: Dialogue): boolean {
+  return jobs[0] === 'appointment' && details.serviceType !== null && means(reading, 'more_work');
+}
+
+function learnVisit(reading: Reading, dialogue: Dialogue): Partial<Details> {
+  const { details } = dialogue;
   const { serviceType, date, time, dayPart } = reading.stated;
   // "Are you open on Friday?" and "how much are brakes?" ask; they choose nothing.
   if (means(reading, 'hours', 'other_question') && !means(reading, 'service')) return {};
@@ -79,7 +85,8 @@ function learnVisit(reading: Reading, { details }: Dialogue): Partial<Details> {
     serviceType === 'routine' &&
     details.serviceType !== null &&
     (agrees || (date ?? time) !== undefined);
-  const visit = known({ serviceType: isMereMention ? null : serviceType, date });
+  const keepsWork = isMereMention || addsWork(reading, dialogue);
+  const visit = known({ serviceType: keepsWork ? null : serviceType, date });
   if (time) return { ...visit, time, dayPart: null };
   return dayPart && !agrees ? { ...visit, time: null, dayPart } : visit;
 }

@@ -5,7 +5,7 @@ import { shorten } from '../../../../domain/text';
 import { wasAsked, type Dialogue, type Job } from '../dialogue';
 import { means, type Reading } from '../reading';
 import { withDetails, withDialogue, withRemark, type Decision, type Situation } from './decision';
-import { factsAskedFor, isBeyondFacts, listedModels } from './facts';
+import { bookingAskedFor, factsAskedFor, isBeyondFacts, listedModels } from './facts';
 import { handoverFor } from './handover';
 import { inContext } from './inContext';
 import {
@@ -16,7 +16,7 @@ import {
   LONGEST_NAME,
   outcomeOf,
 } from './jobs';
-import { learn } from './learn';
+import { addsWork, learn } from './learn';
 
 const MISSES_BEFORE_HANDOVER = 2;
 
@@ -100,6 +100,7 @@ function noteDetails(decision: Decision, reading: Reading, { facts }: Situation)
   const learned = learn(reading, dialogue);
   decision = withDetails(decision, learned);
   if (reading.photos.length > 0) decision = withRemark(decision, 'photoReceived');
+  if (addsWork(reading, dialogue)) decision = withRemark(decision, 'oneKindOfWork');
 
   const { wantedMake: make, wantedModel: model = null } = learned;
   const isUnlisted =
@@ -108,7 +109,12 @@ function noteDetails(decision: Decision, reading: Reading, { facts }: Situation)
     decision = withRemark(decision, 'notListed');
   }
 
-  if (wasAsked(dialogue, 'wantedCar') && means(reading, 'skip') && !make) {
+  if (
+    wasAsked(dialogue, 'wantedCar') &&
+    means(reading, 'skip', 'purchase') &&
+    !make &&
+    !means(reading, 'models')
+  ) {
     return withRemark({ ...decision, question: 'askTeam' }, 'teamAdvises');
   }
   if (dialogue.asked && wasAsked(dialogue, 'budget', 'photos', 'phone') && means(reading, 'skip')) {
@@ -159,7 +165,10 @@ function referAmendment(decision: Decision, before: Dialogue, reading: Reading):
 
 function answerQuestions(decision: Decision, reading: Reading, situation: Situation): Decision {
   const { wantedMake: make, wantedModel: model } = decision.dialogue.details;
-  const facts = factsAskedFor(reading, make ? { make, model } : null, situation);
+  const facts = [
+    ...bookingAskedFor(reading, decision.dialogue.stored),
+    ...factsAskedFor(reading, make ? { make, model } : null, situation),
+  ];
   const answered = { ...decision, facts, isAskedWho: means(reading, 'bot') };
   if (!isBeyondFacts(reading, facts)) return answered;
   return withRemark({ ...answered, question: 'askTeam' }, 'notInFacts');
@@ -176,15 +185,25 @@ function reactToNothingNew(
   if (means(reading, 'gave_phone') || (wasAsked(before, 'phone') && situation.isReachable)) {
     return withRemark(decision, situation.isReachable ? 'noted' : 'badPhone');
   }
-  if (means(reading, 'carry_on', 'cancel')) {
+  if (means(reading, 'thanks') && !means(reading, 'no')) {
+    return isIdle ? withRemark(decision, 'welcome') : decision;
+  }
+  if (means(reading, 'later')) return withRemark(decision, isIdle ? 'anyTime' : 'noHurry');
+  if (means(reading, 'carry_on', 'cancel', 'thanks')) {
     return isIdle ? withRemark(decision, 'anyTime') : decision;
   }
-  if (means(reading, 'thanks')) return isIdle ? withRemark(decision, 'welcome') : decision;
   if (isIdle && before.stored.length > 0 && means(reading, 'confirm')) {
     return withRemark(decision, 'alreadyStored');
   }
+  if (means(reading, 'valuation')) return withRemark(decision, 'teamValues');
 
-  const isUnderstood = means(reading, 'greeting', 'confirm') || jobsAskedFor(reading).length > 0;
+  // "Saturday then" agrees to the day that is already on offer.
+  const repeatsDetail =
+    !isIdle &&
+    ((reading.stated.date ?? reading.stated.redo) !== undefined ||
+      reading.cars.some((car) => car.make && car.model));
+  const isUnderstood =
+    repeatsDetail || means(reading, 'greeting', 'confirm') || jobsAskedFor(reading).length > 0;
   if (isUnderstood || situation.wasHandedBack) return decision;
 
   const misses = before.misses + 1;

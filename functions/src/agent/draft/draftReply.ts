@@ -2,7 +2,7 @@
 import type { Conversation, HandoverReason } from '../../../../domain/conversation';
 import type { Brief, OutcomeDetails } from '../../../../domain/outcome';
 import type { Fact } from '../decide/decision';
-import { factsAskedFor, isBeyondFacts } from '../decide/facts';
+import { bookingAskedFor, factsAskedFor, isBeyondFacts } from '../decide/facts';
 import { handoversIn } from '../decide/handover';
 import { carName, jobsAskedFor } from '../decide/jobs';
 import type { Job, Setting } from '../dialogue';
@@ -32,9 +32,12 @@ const JOBS_BEHIND: Partial<Record<HandoverReason, Job[]>> = {
 };
 
 export function draftReply(basis: Basis, setting: Setting, voice: Voice): string {
-  const { conversation, reading, newcomer } = basis;
+  const { conversation, reading, outcomes, newcomer } = basis;
   const texts = DRAFT_TEXTS[voice.language];
-  const facts = factsAskedFor(reading, wantedCar(basis, setting), setting);
+  const facts = [
+    ...bookingAskedFor(reading, currentOf(outcomes, setting.now)),
+    ...factsAskedFor(reading, wantedCar(basis, setting), setting),
+  ];
   const reason = reasonToAnswer(basis, facts);
   const subject = subjectOf(basis, reason, setting.now);
 
@@ -73,10 +76,13 @@ function subjectOf(
 ): Brief | undefined {
   const askedFor = jobsAskedFor(reading);
   const jobs = (reason && JOBS_BEHIND[reason]) ?? (askedFor.length > 0 ? askedFor : null);
-  const current = outcomes.filter(
-    ({ type, fields }) => type !== 'appointment' || fields.startsAt > now,
+  return [...currentOf(outcomes, now), ...conversation.brief].find(
+    ({ type }) => !jobs || jobs.includes(type),
   );
-  return [...current, ...conversation.brief].find(({ type }) => !jobs || jobs.includes(type));
+}
+
+function currentOf(outcomes: OutcomeDetails[], now: Date): OutcomeDetails[] {
+  return outcomes.filter(({ type, fields }) => type !== 'appointment' || fields.startsAt > now);
 }
 
 function isBooked(subject: Brief | undefined, { outcomes }: Basis): boolean {

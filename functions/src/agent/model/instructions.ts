@@ -11,8 +11,10 @@ List every intent that applies:
 - change_appointment: move or cancel a booking
 - purchase, test_drive, service (any workshop visit), valuation (sell or trade in their car)
 - hours, address, models, price (of a new car), other_question (about cars or the dealership)
+- my_booking: asks when their booking is
+- more_work: adds a second kind of work to the booking in hand
 - bot: asks whether this is a person
-- greeting, thanks
+- greeting, thanks, later (says goodbye, or will come back to it)
 - yes, no, skip (does not know or would rather not say): answers to lastQuestion
 - change: something that was read back is wrong
 - cancel: drops the request in hand

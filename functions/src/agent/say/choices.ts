@@ -21,14 +21,18 @@ function button(title: string, meaning: Meaning | Intent): Choice {
 
 /** Whenever the agent is unsure, a person is among the choices. */
 export function choicesFor(decision: Decision, setting: Setting, voice: Voice): Choice[] {
-  const choices = answersTo(decision, setting, voice).slice(0, MOST_CHOICES - 1);
   const { question, dialogue } = decision;
+  const { buttons } = voice.texts;
   const isUnsure =
     dialogue.misses > 0 ||
     (['menu', 'purpose', 'nextStep', 'optOut'] as const).some((open) => open === question);
-  return question && isUnsure
-    ? [...choices, button(voice.texts.buttons.person, 'person')]
-    : choices;
+  // What was not understood may have been a call for help.
+  const mayBeEmergency = question === 'purpose' || (question === 'menu' && dialogue.misses > 0);
+  const choices = [
+    ...answersTo(decision, setting, voice),
+    ...(mayBeEmergency ? [button(buttons.emergency, 'emergency')] : []),
+  ].slice(0, MOST_CHOICES - 1);
+  return question && isUnsure ? [...choices, button(buttons.person, 'person')] : choices;
 }
 
 function answersTo(

@@ -30,6 +30,9 @@ export const ENGLISH = {
     dropped: 'No problem, I’ve dropped that request.',
     noted: 'Thanks, noted.',
     anyTime: 'All right. Write any time if you need something.',
+    noHurry: 'Take your time. We can go on from here whenever you’re ready.',
+    oneKindOfWork:
+      'A booking lists one kind of work, so please tell the workshop about the rest when you come.',
     alreadyStored: 'That’s already confirmed.',
     cannotAmend: 'Your request is already with the team, so I can’t change it myself.',
     welcome: 'You’re welcome. Write any time if you need something.',
@@ -96,6 +99,7 @@ export const ENGLISH = {
   } satisfies Record<(typeof SERVICE_TYPES)[number], string>,
 
   booked: (when: string): string => `You’re booked for ${when}. See you then!`,
+  bookedEarlier: (when: string): string => `We booked you in for ${when}.`,
   stored: {
     purchase: 'Done. Our sales team has your request and will contact you.',
     test_drive: 'Done. Our sales team will contact you to agree a time for the test drive.',
@@ -153,6 +157,7 @@ export const ENGLISH = {
     models: 'Models and prices',
     hours: 'Opening hours',
     address: 'Our address',
+    emergency: 'Accident, breakdown',
     person: 'Talk to a person',
     confirm: 'Yes, confirm',
     change: 'Change something',

@@ -18,6 +18,8 @@ export function sayFact(fact: Fact, setting: Setting, voice: Voice): string {
       return sayHours(fact.date, setting, voice);
     case 'address':
       return voice.texts.address(setting.location.address?.[voice.language] ?? '');
+    case 'booking':
+      return voice.texts.bookedEarlier(voice.dayAndTime(fact.startsAt));
     case 'answer':
       return setting.facts.answers[fact.index]?.answer[voice.language] ?? '';
     case 'models':

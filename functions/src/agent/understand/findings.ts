@@ -3,19 +3,14 @@ import { localDate } from '../../../../domain/localTime';
 import { wasAsked, type Expectation, type Setting } from '../dialogue';
 import { known, type NamedCar, type Stated } from '../reading';
 import { findCars, namedCars } from './cars';
-import { CUES } from './data/cues';
-import { WHEN_DENIED, type Cue } from './data/rules';
+import { findCues } from './cues';
+import { CIRCUMSTANCE_CUES } from './data/circumstanceCues';
+import type { Cue } from './data/cue';
 import { SERVICE_WORDS } from './data/services';
 import { findDate } from './dates';
+import { findIntroduction } from './names';
 import { findFigures } from './numbers';
-import {
-  findPhrases,
-  isDenied,
-  phraseTable,
-  sharedPhraseTable,
-  without,
-  type Match,
-} from './phrases';
+import { findPhrases, isDenied, phraseTable, without, type Match } from './phrases';
 import { withTyposMended } from './spelling';
 import { findDayPart, findTimes } from './times';
 import { toWords, type Word } from './words';
@@ -24,19 +19,20 @@ export interface Findings {
   words: Word[];
   /** The words with the names of cars blanked out. */
   prose: Word[];
-  /** The words with cars, times, cues and workshop work blanked out. */
+  /** The words with cars, times, cues, workshop work and the customer's name blanked out. */
   unexplained: Word[];
   cues: Match<Cue>[];
   cars: NamedCar[];
   stated: Stated;
+  /** `YYYY-MM-DD` at the location. */
+  today: string;
 }
 
 const YEAR = /^(19|20)\d\d$/;
 
 /** "Customer service" and "service centre" ask for no work. */
-const CUES_THAT_HIDE_WORK: Cue[] = ['human', 'complaint', 'workshop', 'detail', 'thanks'];
+const CUES_THAT_HIDE_WORK: Cue[] = ['human', 'staff', 'complaint', 'workshop', 'detail', 'thanks'];
 
-const cueWords = sharedPhraseTable(CUES);
 const serviceWords = phraseTable(SERVICE_WORDS);
 
 export function findingsIn(
@@ -58,23 +54,28 @@ export function findingsIn(
   const times = findTimes(prose, isTimeLikely);
   const timeless = without(prose, times);
 
-  const cues = findPhrases(cueWords, prose).flatMap((match) =>
-    match.meaning.map((meaning) => ({ ...match, meaning })),
-  );
+  const cues = findCues(prose);
   const hidingWork = cues.filter((cue) => CUES_THAT_HIDE_WORK.includes(cue.meaning));
   const work = findPhrases(serviceWords, without(prose, hidingWork));
   const wantedWork = work.filter(isMeant).map((match) => match.meaning);
+  const isNameLikely = wasAsked(expectation, 'name');
+  // Lane and نجم are surnames too.
+  const explaining = cues.filter((cue) => !(isNameLikely && cue.meaning in CIRCUMSTANCE_CUES));
+  const leftOver = without(timeless, [...explaining, ...work]);
+  const introduction = findIntroduction(words, leftOver, isNameLikely);
+  const named = introduction ? [introduction] : [];
 
   return {
     words,
     prose,
-    unexplained: without(timeless, [...cues, ...work]),
-    cues: cues.map((cue) =>
-      isMeant(cue) ? cue : { ...cue, meaning: WHEN_DENIED[cue.meaning] ?? cue.meaning },
-    ),
-    cars: namedCars(words, cars),
+    today,
+    unexplained: without(leftOver, named),
+    // The "my" of "my name is" owns no car.
+    cues: introduction ? findCues(without(prose, named)) : cues,
+    cars: namedCars(without(words, named), cars),
     stated: known({
-      ...findFigures(timeless, Number(today.slice(0, 4))),
+      ...findFigures(timeless, Number(today.slice(0, 4)), wasAsked(expectation, 'year')),
+      name: introduction?.meaning,
       date: findDate(timeless, today, wasAsked(expectation, 'day')),
       time: times.findLast(isMeant)?.meaning,
       dayPart: findDayPart(prose),

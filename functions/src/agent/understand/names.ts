@@ -1,49 +1,83 @@
 // Finds the name that a customer gives for themselves.
-import { GIVEN_NAMES, NAME_OPENERS } from './data/names';
-import type { Findings } from './findings';
-import { findPhrases, phraseTable } from './phrases';
+import { GIVEN_NAMES, NAME_CLOSERS, NAME_OPENERS } from './data/names';
+import { findPhrases, phraseAt, phraseTable, type Match } from './phrases';
 import { isKnownWord } from './spelling';
-import { asProperName, hasLetters, isFiller, wordSet } from './words';
+import { asProperName, hasLetters, isFiller, wordSet, type Word } from './words';
 
 const MOST_WORDS = 5;
 const LONGEST_WORD = 20;
 const CAPITALISED = /^\p{Lu}\p{Ll}/u;
 
 const openers = phraseTable(NAME_OPENERS);
+const closers = phraseTable({ closer: NAME_CLOSERS });
 const givenNames = wordSet(GIVEN_NAMES);
 const nameParticles = wordSet('al, el, ال');
 
-/**
- * A name runs up to the first word that something else explains.
- * `isExpected` says that a name was asked for, so it needs no "my name is".
- */
-export function findName({ words, unexplained }: Findings, isExpected: boolean): string | null {
-  const isGivenName = (index: number): boolean => givenNames.has(words[index]?.text ?? '');
+/** علي and "Will" are more often everyday words. */
+export function isGivenName(word: Word): boolean {
+  return givenNames.has(word.text) && !isFiller(word);
+}
+
+function looksLikeName(word: Word): boolean {
+  return givenNames.has(word.text) || (CAPITALISED.test(word.typed) && !isKnownWord(word));
+}
+
+/** A name runs up to the first word that something else explains. */
+function nameAt(words: Word[], unexplained: Word[], start: number): Match<string> | null {
   const isNamePart = (index: number): boolean => {
     const word = unexplained[index];
-    if (isGivenName(index) || nameParticles.has(word?.text ?? '')) return true;
-    return (
-      word !== undefined && hasLetters(word) && !isFiller(word) && word.text.length <= LONGEST_WORD
-    );
+    if (!word || phraseAt(closers, words, index)) return false;
+    if (givenNames.has(words[index]?.text ?? '') || nameParticles.has(word.text)) return true;
+    return hasLetters(word) && !isFiller(word) && word.text.length <= LONGEST_WORD;
   };
-
-  const looksLikeName = (index: number): boolean => {
-    const word = words[index];
-    return (
-      isGivenName(index) ||
-      (word !== undefined && CAPITALISED.test(word.typed) && !isKnownWord(word))
-    );
-  };
-
-  const opener = findPhrases(openers, words).find(({ meaning, end }) =>
-    meaning === 'certain' ? isNamePart(end) : looksLikeName(end),
-  );
-  const isSigned = words[1]?.text === 'here' && looksLikeName(0);
-  const start =
-    opener?.end ?? (isExpected || isSigned ? words.findIndex((_, index) => isNamePart(index)) : -1);
-  if (start < 0) return null;
-
   let end = start;
-  while (isNamePart(end)) end += 1;
-  return end - start > MOST_WORDS ? null : asProperName(words.slice(start, end));
+  while (end - start <= MOST_WORDS && isNamePart(end)) end += 1;
+  if (end === start || end - start > MOST_WORDS) return null;
+  return { start, end, meaning: asProperName(words.slice(start, end)) };
+}
+
+/** "My name is Sara", "Sara here" or a signature. The span takes in the words that announce it. */
+export function findIntroduction(
+  words: Word[],
+  unexplained: Word[],
+  isExpected: boolean,
+): Match<string> | null {
+  // Asked for a name, بشرى is one, though it is also how "human" is spelled.
+  if (isExpected && words[0] && isGivenName(words[0])) return nameAt(words, unexplained, 0);
+  return announcedName(words, unexplained) ?? unannouncedName(words, unexplained);
+}
+
+function announcedName(words: Word[], unexplained: Word[]): Match<string> | null {
+  for (const { meaning, start, end } of findPhrases(openers, words)) {
+    const first = words[end];
+    const name = nameAt(words, unexplained, end);
+    if (!first || !name) continue;
+    const opensMessage = meaning === 'likely' && start === 0 && !isKnownWord(first);
+    if (meaning === 'certain' || opensMessage || looksLikeName(first)) return { ...name, start };
+  }
+  return null;
+}
+
+function unannouncedName(words: Word[], unexplained: Word[]): Match<string> | null {
+  for (const [start, word] of unexplained.entries()) {
+    const name = looksLikeName(word) && !isFiller(word) && nameAt(words, unexplained, start);
+    if (!name) continue;
+    const closer = phraseAt(closers, words, name.end);
+    if (closer) return { ...name, end: closer.end };
+
+    const [previous, next] = [words[start - 1], words[name.end]];
+    const standsApart = [previous, next].every((other) => !other || !hasLetters(other));
+    const isSignature = previous !== undefined && next === undefined;
+    const isInList = isGivenName(word) && next !== undefined && next.text !== '?';
+    if (standsApart && (isSignature || isInList)) return name;
+  }
+  return null;
+}
+
+/** The answer to "May I have your name?", which needs no "my name is". */
+export function findBareName(words: Word[], unexplained: Word[]): string | undefined {
+  const start = unexplained.findIndex(
+    (word) => givenNames.has(word.text) || (hasLetters(word) && !isFiller(word)),
+  );
+  return nameAt(words, unexplained, start)?.meaning;
 }

@@ -59,7 +59,8 @@ function isInDigits(words: Word[], { start }: Match<number>): boolean {
   return /^[\d\P{L}]+$/u.test(words[start]?.text ?? '');
 }
 
-export function findFigures(words: Word[], thisYear: number): Figures {
+/** `isYearExpected` says that a year was asked for, so a bare "19" is one. */
+export function findFigures(words: Word[], thisYear: number, isYearExpected: boolean): Figures {
   const figures: Figures = {};
   let previousEnd = 0;
   for (let start = 0; start < words.length; start = Math.max(start + 1, previousEnd)) {
@@ -71,7 +72,7 @@ export function findFigures(words: Word[], thisYear: number): Figures {
     if (isDenied(words, number)) continue;
 
     const unit = unitAfter?.meaning ?? phraseBefore(units, lead, lead.length);
-    const label = findPhrases(labels, lead).at(-1)?.meaning ?? null;
+    const label = findPhrases(labels, lead).at(-1)?.meaning ?? (isYearExpected ? 'year' : null);
     const isCounting = !isInDigits(words, number) && number.meaning < 10;
     const figure = isCounting ? {} : figureOf(number.meaning, unit, label, thisYear);
     // With two years, as in a trade-in, the older one is the customer's own car.

@@ -1,4 +1,5 @@
 // Finds the phrases of a word table in a message. Every table in data/ is read through this.
+import { foldText } from '../../../../domain/text';
 import { DENIAL_BRIDGES, DENIALS } from './data/grammar';
 import { listed, toTexts, wordSet, type Word } from './words';
 
@@ -46,7 +47,8 @@ export function sharedPhraseTable<Key extends string>(
 ): PhraseTable<Key[]> {
   const keysByPhrase = new Map<string, Key[]>();
   for (const [phrase, key] of entriesOf(lists)) {
-    keysByPhrase.set(phrase, [...(keysByPhrase.get(phrase) ?? []), key]);
+    const folded = foldText(phrase);
+    keysByPhrase.set(folded, [...(keysByPhrase.get(folded) ?? []), key]);
   }
   return tableOf([...keysByPhrase]);
 }

@@ -106,6 +106,9 @@ describe('names', () => {
     ['my name is lena berg and I want a Camry', 'Lena Berg'],
     ['معك علي المري', 'علي المري'],
     ['I’m Gareth', 'Gareth'],
+    ['Camry, 110k. Regards, Fatima', 'Fatima'],
+    ['أبو خالد معك، أبغى برادو', 'أبو خالد'],
+    ['I want a Patrol. Abu Dhabi', undefined],
     ['I’m interested', undefined],
     ['أنا مستعجل', undefined],
   ])('reads "%s" as %s', (text, name) => {

@@ -3,11 +3,11 @@ import { toLatinDigits } from '../../../../domain/text';
 import { wasAsked, type Expectation, type Setting } from '../dialogue';
 import { readingOf, known, type Intent, type NamedCar, type Reading } from '../reading';
 import { findCompanyAnswer } from './companyAnswers';
+import type { Cue } from './data/cue';
 import { DETAIL_WORDS } from './data/cues';
-import type { Cue } from './data/rules';
 import { findingsIn, type Findings } from './findings';
 import { intentsOf } from './intents';
-import { findName } from './names';
+import { findBareName } from './names';
 import { isPlainOptOut } from './optOut';
 import { findPhrases, phraseTable } from './phrases';
 import { isKnownWord } from './spelling';
@@ -33,7 +33,10 @@ export function readText(message: string, expectation: Expectation, setting: Set
   const isQuestion = findings.cues.some((cue) => ASKING.includes(cue.meaning));
   const isPlainAnswer = !isQuestion && intents.every((intent) => PLEASANTRIES.includes(intent));
   const isAboutChange = wasAsked(expectation, 'change', 'slot') || intents.includes('change');
-  const name = findName(findings, isPlainAnswer && wasAsked(expectation, 'name'));
+  const givesName = isPlainAnswer && wasAsked(expectation, 'name');
+  const name =
+    findings.stated.name ??
+    (givesName ? findBareName(findings.words, findings.unexplained) : undefined);
   const namesCar = isPlainAnswer && !name && wasAsked(expectation, 'ownCar', 'wantedCar');
 
   return readingOf({

@@ -11,7 +11,7 @@ const WORDS_TO_SWITCH = 3;
 const englishWords = new Set(vocabularyOf(ENGLISH_EXAMPLES));
 const languageRequests = phraseTable(LANGUAGE_REQUESTS);
 
-/** `current` is null before the agent has spoken. Arabizi is answered in Arabic. */
+/** `current` is null until the customer has written a word. Arabizi is answered in Arabic. */
 export function replyLanguage(current: Language | null, text: string): Language | null {
   const words = toWords(text).filter(hasLetters);
   const request = findPhrases(languageRequests, words).findLast((match) => !isDenied(words, match));

@@ -18,6 +18,8 @@ const SHORTEST_WITH_SWAP = 4;
 const SHORTEST_WITH_EDIT = { latin: 5, arabic: 6 };
 const SHORTEST_WITH_ANY_SLIP = 8;
 const LONGEST_WORD = 20;
+/** One "salam" does not make the rest of an English sentence Arabic. */
+const ARABIZI_SHARE = 0.25;
 const VOWELS = /[aeiouyاوي]/g;
 
 const keywords = [
@@ -44,7 +46,8 @@ export function isKnownWord(word: Word): boolean {
 }
 
 export function withTyposMended(words: Word[]): Word[] {
-  const holdsArabizi = words.some((word) => word.text.length > 2 && isArabizi(word.text));
+  const arabizi = words.filter((word) => isArabizi(word.text));
+  const holdsArabizi = arabizi.length >= ARABIZI_SHARE * words.filter(hasLetters).length;
   const mendingsOf = (word: Word): string[] => [
     ...word.forms.flatMap(keywordsNear),
     ...(holdsArabizi ? arabiziSpellings(word.text) : []),

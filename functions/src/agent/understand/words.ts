@@ -18,7 +18,7 @@ const TOKEN = new RegExp(
     /\d+(?=(?:kms?|k|[ap]m|m|st|nd|rd|th|ish|aed|sar|dhs?|miles)\b)/u, // the number of 85k
     /[\p{Script=Latin}\d]+/u, // Arabizi and model names hold digits: 3ayez, RAV4
     /(?:(?!\p{Script=Latin})[\p{L}\p{M}])+/u,
-    /[.,!?؟،;\n@$€£👍👎✅👌🙏]/u,
+    /[.,!?؟،;\n@$€£👍👎✅👌🙏🆘🚨😭😱]|(?<= )[-–](?= )/u,
   ]
     .map((pattern) => pattern.source)
     .join('|'),
@@ -84,6 +84,11 @@ export function hasLetters(word: Pick<Word, 'text'>): boolean {
 
 export function isFiller(word: Pick<Word, 'text'>): boolean {
   return fillerWords.has(word.text) || fillerWords.has(word.text.replace(/^و/, ''));
+}
+
+/** Punctuation or "and", which Arabic joins to the next word. */
+export function isClauseBreak({ text }: Word): boolean {
+  return /^([.,!?؟،;]|and|but|then|و|وانا|وال.+)$/.test(text);
 }
 
 /** The words that say what a sentence is about. */

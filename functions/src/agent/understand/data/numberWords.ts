@@ -41,7 +41,7 @@ export const NUMBER_WORDS = {
   2000: 'الفين, الفان',
   100_000: 'lakh',
   250_000: 'quarter million, quarter of a million, ربع مليون',
-  500_000: 'half million, half a million, نص مليون, نصف مليون',
+  500_000: 'half million, half a million, نص مليون, نصف مليون, بنص مليون',
   1_000_000: 'm, million, مليون, ملايين',
   1_500_000: 'مليون ونص, مليون ونصف',
 };
@@ -58,8 +58,10 @@ export const UNITS = {
 /** Written a few words before the number. */
 export const NUMBER_LABELS = {
   mileage: `mileage, milage, odometer, odo, done, driven, clocked, run, mashya, mashia, 3adad,
-    ممشى, ممشاها, ممشاه, ماشيه, ماشي, مشت, عداد, قاطعه, قاطع, قطعت, عامله, مسافه`,
+    running, covered, mashye, mamsha, 3amla,
+    ممشى, ممشاها, ممشاه, ماشيه, ماشي, مشت, عداد, قاطعه, قاطع, قطعت, عامله, مسافه, ماشيها`,
   budget: `budget, spend, afford, under, below, max, maximum, up to, within, mizaniya, mizaniti,
-    ميزانيه, بحدود, حدود, حدي, سقف, بادجت`,
+    less than,
+    ميزانيه, بحدود, حدود, حدي, سقف, بادجت, تحت, اقل من`,
   year: 'model, year, موديل, مديل, سنه, عام',
 };

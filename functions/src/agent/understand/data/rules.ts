@@ -1,103 +1,31 @@
 // Which cues, found together in one message, mean which intent.
-import type { Intent } from '../../reading';
-import type { CUES } from './cues';
+import { A_FACT, A_JOB, BOOKING, SELLING, type Cue, type Rules } from './cue';
+import { HANDOVER_LAST_RESORTS, HANDOVER_RULES } from './handoverRules';
 
-/** Besides the cue words: what else was found in the message, and where the dialogue stands. */
-export type Cue =
-  | keyof typeof CUES
-  | 'vehicle'
-  | 'year'
-  | 'amount'
-  | 'mileage'
-  | 'budget'
-  | 'serviceWork'
-  | 'when'
-  | 'noFinance'
-  | 'wordless'
-  | 'unknownWord'
-  | 'opensWithYes'
-  /** At most two words besides filler. */
-  | 'short'
-  /** No word besides filler and a single cue. */
-  | 'alone'
-  /** A job is in hand, so a passing mention does not start another. */
-  | 'inJob'
-  | 'inValuation';
-
-/** It fits a message that has every cue of `all`, at least one of `any` and none of `unless`. */
-interface Rule {
-  all?: Cue[];
-  any?: Cue[];
-  unless?: Cue[];
-}
-
-/** One rule that fits is enough for its intent. */
-export type Rules = Partial<Record<Intent, Rule[]>>;
-
-const SELLING: Cue[] = ['sell', 'worth'];
-const BOOKING: Cue[] = ['book', 'appointment'];
-const A_JOB: Cue[] = [...SELLING, 'serviceWork', 'book', 'buy', 'testDrive'];
-const A_FACT: Cue[] = ['price', 'hours', 'address', 'where', 'detail'];
-const NOT_PRESSING: Cue[] = [...SELLING, ...BOOKING];
-const PAST_OR_ASKED: Cue[] = [...SELLING, 'mileage', 'longAgo', 'doYouOffer'];
-const FOR_A_CAR: Cue[] = [...A_JOB, 'vehicle', 'car', 'newOne'];
+const NOT_BUYING: Cue[] = [
+  ...SELLING,
+  'swap',
+  'serviceWork',
+  'testDrive',
+  'mileage',
+  'when',
+  'inJob',
+];
 
 export const RULES: Rules = {
-  emergency: [
-    { all: ['danger'] },
-    { all: ['accident', 'justNow'] },
-    { all: ['accident'], unless: [...PAST_OR_ASKED, 'inValuation'] },
-    { all: ['accident', 'inValuation'], unless: [...PAST_OR_ASKED, 'condition'] },
-    { all: ['roadside'], any: ['halted', 'breakdown'] },
-    { any: ['breakdown', 'rescue'], unless: [...NOT_PRESSING, 'doYouOffer', 'minorPart'] },
-    { all: ['vitalPart'], any: ['fails', 'halted'], unless: NOT_PRESSING },
-    { all: ['halted'], any: ['car', 'vehicle', 'urgent', 'help'], unless: [...A_JOB, 'minorPart'] },
-    {
-      all: ['fails'],
-      any: ['car', 'mine', 'vehicle', 'roadside'],
-      unless: [...A_JOB, 'appointment', 'minorPart'],
-    },
-    { all: ['urgent'], any: ['roadside', 'help'], unless: [...A_JOB, 'appointment'] },
-    {
-      all: ['serviceWork', 'roadside'],
-      unless: [...NOT_PRESSING, 'want', 'when', 'question', 'premises', 'inJob'],
-    },
-  ],
-  person: [
-    { all: ['callMe'] },
-    { all: ['human', 'want'] },
-    { all: ['human'], unless: ['areYou', 'bot'] },
-    { all: ['speakWith', 'human'], unless: ['areYou'] },
-    { all: ['speakWith', 'want'], unless: ['bot'] },
-    { all: ['speakWith'], unless: ['areYou', 'whoAreYou', 'bot'] },
-    { all: ['talk', 'want'], any: ['staff', 'someone'] },
-    { all: ['talk'], any: ['staff', 'someone'], unless: ['bot', 'whoAreYou'] },
-    { all: ['staff'], any: ['short', 'want', 'inStock'], unless: [...FOR_A_CAR, 'areYou'] },
-    { all: ['someone'], any: ['want', 'inStock'], unless: [...FOR_A_CAR, 'areYou'] },
-    { all: ['someone', 'alone'], unless: [...FOR_A_CAR, 'greeting', 'thanks'] },
-    { all: ['bot', 'fedUp'], unless: ['areYou'] },
-  ],
-  complaint: [{ all: ['complaint'] }],
-  discount: [
-    { all: ['discount'], unless: SELLING },
-    { all: ['haggle'], any: ['amount', 'budget'], unless: [...A_JOB, 'when'] },
-  ],
-  // "مافي تقسيط؟" asks for it, while "cash, no finance" does not.
-  finance: [{ all: ['finance'] }, { all: ['noFinance', 'question', 'short'] }],
-  change_appointment: [
-    { all: ['postpone'] },
-    { all: ['booked'], any: ['move', 'cancel', 'cannotCome', 'wrong'] },
-    { all: ['cancel'], any: ['appointment', 'serviceWork'] },
-    { all: ['appointment', 'move'], unless: ['book', 'serviceWork'] },
-    { all: ['cannotCome'], unless: [...A_JOB, 'inJob'] },
-  ],
+  ...HANDOVER_RULES,
 
   valuation: [
     { any: SELLING },
+    { all: ['swap', 'anyCar'], unless: ['serviceWork', 'minorPart', 'vitalPart', 'inJob'] },
     { all: ['price', 'mileage'], unless: [...A_JOB, 'detail', 'budget'] },
     { all: ['price', 'year', 'amount'], unless: [...A_JOB, 'detail', 'budget'] },
     { all: ['price', 'mine'], any: ['vehicle', 'car'], unless: [...A_JOB, 'detail', 'budget'] },
-    { all: ['vehicle', 'year', 'mileage'], unless: [...A_JOB, 'appointment', 'inJob'] },
+    {
+      all: ['vehicle', 'yearAndFigure'],
+      any: ['mileage', 'mine'],
+      unless: [...A_JOB, 'appointment', 'inJob'],
+    },
   ],
   test_drive: [{ all: ['testDrive'] }],
   service: [
@@ -111,7 +39,7 @@ export const RULES: Rules = {
     },
     {
       all: ['book'],
-      any: ['alone', 'mine', 'when'],
+      any: ['alone', 'mine', 'relative', 'when'],
       unless: [...SELLING, ...A_FACT, 'testDrive', 'buy', 'inJob'],
     },
     { all: ['workshop', 'want'], unless: [...A_JOB, ...A_FACT, 'inJob'] },
@@ -122,37 +50,53 @@ export const RULES: Rules = {
     { all: ['buy', 'vehicle'], unless: ['serviceWork', 'testDrive'] },
     { all: ['newOne'], any: ['want', 'book'], unless: ['serviceWork', 'appointment', 'testDrive'] },
     { all: ['newOne', 'vehicle', 'amount'], unless: [...A_JOB, 'mileage', 'inJob'] },
+    { all: ['vehicle', 'amount'], unless: [...NOT_BUYING, 'year', 'mine'] },
+    { all: ['vehicle', 'amount', 'want'], unless: NOT_BUYING },
     { all: ['budget'], unless: [...A_JOB, 'mileage', 'inJob'] },
     {
       all: ['want', 'vehicle'],
-      unless: [...A_JOB, 'appointment', 'mine', 'price', 'detail', 'inJob'],
+      unless: [...A_JOB, 'appointment', 'mine', 'swap', 'price', 'detail', 'inJob'],
     },
   ],
 
   hours: [{ all: ['hours'], unless: ['budget'] }],
-  address: [{ all: ['address'] }, { all: ['where'], any: ['premises', 'workshop', 'alone'] }],
+  address: [
+    { all: ['address'] },
+    { all: ['premises', 'roadside'], unless: ['car'] },
+    { all: ['where'], any: ['premises', 'workshop', 'alone'] },
+  ],
   price: [
     { all: ['price'], unless: [...SELLING, 'serviceWork', 'detail', 'mileage', 'amount', 'mine'] },
   ],
   models: [
+    {
+      all: ['budget'],
+      any: ['question', 'inStock'],
+      unless: [...SELLING, 'vehicle', 'serviceWork'],
+    },
     { all: ['range'], unless: [...SELLING, 'serviceWork', 'detail'] },
     { all: ['inStock', 'vehicle'], unless: [...SELLING, 'serviceWork', 'appointment', 'detail'] },
   ],
   other_question: [
     { all: ['price', 'serviceWork'], unless: SELLING },
-    { all: ['booked', 'question'], unless: ['book'] },
+    { all: ['forFree'], unless: ['when'] },
     { all: ['detail'], any: ['question', 'price', 'inStock', 'alone'], unless: SELLING },
     { all: ['detail', 'want'], unless: A_JOB },
   ],
+  my_booking: [{ all: ['booked', 'question'], unless: ['book'] }],
+  more_work: [{ all: ['serviceWork', 'also', 'inJob'] }],
   bot: [
     { all: ['whoAreYou'] },
-    { all: ['bot'], any: ['areYou', 'human', 'question', 'short'] },
+    { all: ['bot'], any: ['areYou', 'human', 'question', 'alone'] },
     { all: ['areYou', 'human'] },
     { all: ['areYou', 'staff', 'short'] },
   ],
 
   greeting: [{ all: ['greeting'] }, { all: ['help', 'short'] }],
   thanks: [{ all: ['thanks'] }],
+  // Remarks on the state of their car are for the valuer, who reads the chat.
+  carry_on: [{ all: ['inValuation'], any: ['condition', 'serviceWork', 'harmless'] }],
+  later: [{ all: ['later'] }],
   yes: [
     { all: ['bareYes', 'alone'] },
     { all: ['opensWithYes'], unless: ['no', 'wrong', 'unsure'] },
@@ -172,21 +116,21 @@ export const RULES: Rules = {
 
 /** Guesses for a message that neither a rule nor an example explains. */
 export const LAST_RESORTS: Rules = {
-  emergency: [
-    { all: ['roadside'], any: ['car', 'vitalPart'], unless: ['question', 'want', 'inJob'] },
-    { all: ['urgent', 'car'], unless: ['question', 'want', 'inJob'] },
-  ],
-  person: [
-    { all: ['talk'], any: ['alone', 'want'], unless: ['help', 'inJob'] },
-    { all: ['staff', 'question'], unless: ['inJob'] },
-  ],
+  ...HANDOVER_LAST_RESORTS,
   service: [
-    { all: ['minorPart'], any: ['fails', 'halted', 'breakdown'], unless: ['question', 'inJob'] },
+    { all: ['fault'], unless: ['inJob'] },
     { all: ['vitalPart'], unless: ['question', 'inJob'] },
   ],
+  purchase: [{ all: ['newOne'], unless: ['question', 'inValuation'] }],
   price: [{ all: ['vehicle', 'question'], unless: ['unknownWord', 'mine', 'inJob'] }],
   other_question: [
-    { all: ['question', 'unknownWord'], any: ['vehicle', 'car'], unless: ['when'] },
+    { all: ['question', 'unknownWord'], unless: ['when', 'inJob'] },
+    { all: ['question', 'unknownWord', 'anyCar'], unless: ['when'] },
+    {
+      all: ['question'],
+      any: ['minorPart', 'vitalPart'],
+      unless: ['when', 'serviceWork', 'fault'],
+    },
     { all: ['car', 'detail'], unless: ['when'] },
     { all: ['doYouOffer'] },
   ],

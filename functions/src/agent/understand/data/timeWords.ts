@@ -70,8 +70,8 @@ export const DAY_PART_WORDS = {
 };
 
 export const BEFORE_HOUR = {
-  at: `at, @, around, about, by, after, make it, sa3a, elsa3a,
-    الساعه, ساعه, حوالي, خليها, خله, خليه, ع, على`,
+  at: `at, @, around, about, by, after, make it, sa3a, elsa3a, come, se3a, sa3ah,
+    الساعه, ساعه, حوالي, خليها, خله, خليه, ع, على, عال, عالساعه, اجي, ايي`,
   30: 'half past',
   15: 'quarter past',
   '-15': 'quarter to',

@@ -54,13 +54,13 @@ export const VEHICLES: Record<string, string> = {
     Gladiator, جلاديتور; *Compass, كومباس`,
   'Dodge, دودج, دوج': `*Charger, تشارجر; Challenger, تشالنجر; Durango, دورانجو; *Ram, *رام`,
   'Mercedes-Benz, mercedes, merc, benz, مرسيدس, مرسيدس بنز, مارسيدس, بنز': `
-    C-Class, c180, c200, c300, سي كلاس; E-Class, e200, e300, e350, اي كلاس;
-    S-Class, s450, s500, s560, s580, اس كلاس; G-Class, g63, g500, g wagon, جي كلاس;
+    C-Class, سي كلاس; C180; C200; C300; E-Class, اي كلاس; E200; E300; E350;
+    S-Class, اس كلاس; S450; S500; S560; S580; G-Class, g wagon, جي كلاس; G63; G500;
     *A-Class, a200; GLE; GLC; GLS; GLA; CLA; CLS`,
   'BMW, بي ام دبليو, بي ام, بمو, بيمو': `
     X1; X3; X4; X5, اكس 5, اكس فايف; X6, اكس 6; X7, اكس 7; M3; M4; M5;
-    3 Series, 320i, 330i, *320, *330; 5 Series, 520i, 530i, 540i, *520, *530;
-    7 Series, 730li, 740li, 750li, *730, *740, *750`,
+    3 Series; 320i, *320; 330i, *330; 5 Series; 520i, *520; 530i, *530; 540i;
+    7 Series; 730Li, *730; 740Li, *740; 750Li, *750`,
   'Audi, *اودي': `A3; A4; A5; A6; A7; A8; Q3; Q5; Q7; Q8`,
   'Volkswagen, vw, فولكس واجن, فولكس فاجن, فولكس, فولكسفاغن': `
     *Golf, جولف; Tiguan, تيجوان; Touareg, طوارق; Passat, باسات; Teramont, تيرامونت; Jetta, جيتا`,
@@ -98,5 +98,12 @@ export const VEHICLES: Record<string, string> = {
   'Ferrari, فيراري': `*Roma; *488`,
   '*Mini, *ميني': `Cooper, كوبر; Countryman`,
   'Jaguar, جاكوار, جاغوار': `F-Pace, fpace; E-Pace; F-Type; XE; XF; XJ`,
+  'Lada, لادا': `Niva, نيفا; Granta, جرانتا`,
+  'Daihatsu, دايهاتسو': `Terios, تيريوس; Sirion, سيريون`,
+  'Daewoo, دايو': `Lanos, لانوس; Nubira, نوبيرا`,
+  'Hummer, همر': `H2; H3`,
+  'Citroen, ستروين': `C3; C4; C5`,
+  'Hongqi, هونشي': `H5; HS5`,
+  'Exeed, اكسيد': `TXL; *VX`,
   'GAC, جي ايه سي': `GS3; GS4; GS8`,
 };

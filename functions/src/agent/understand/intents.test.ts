@@ -1,0 +1,36 @@
+import { MONDAY_MORNING } from '../../../../bench/agent/rehearsal';
+import { readText } from './readText';
+
+const intentsIn = (text: string) =>
+  readText(text, { asked: null, jobs: [] }, MONDAY_MORNING).intents;
+
+it.each([
+  ['I need a tow', 'does the warranty cover a tow'],
+  ['SOS', 'is there an SOS button'],
+  ['it caught fire', 'it caught fire years ago'],
+  ['the throttle is stuck', 'the sunroof is stuck'],
+  ['the AC cut out and the engine died', 'the AC died'],
+  ['my Camry is overheating', 'my Camry is overheating, book it in for Wednesday'],
+  ['my Camry broke down, book it in for Wednesday', 'my Camry rattles, book it in for Wednesday'],
+  ['the tyre disintegrated', 'the tyre is worn'],
+  ['الموتر ولعت فيه نار', 'لمبة المكينة ولعت'],
+  ['في ريحة بترول قوية', 'في ريحة من المكيف'],
+  ['صار علي حادث بالكامري', 'أبي أبيع الكامري، صار عليها حادث'],
+])('takes "%s" for an emergency, but not "%s"', (pressing, calm) => {
+  expect(intentsIn(pressing)).toContain('emergency');
+  expect(intentsIn(calm)).not.toContain('emergency');
+});
+
+it.each([
+  ['I will talk to Yousef', 'I will talk to my wife'],
+  ['call me today', 'call me Sam'],
+  ['the accountant, please', 'I work as an accountant'],
+  ['وين المدير', 'مديري نصحني فيكم'],
+])('takes "%s" for a request for a person, but not "%s"', (request, other) => {
+  expect(intentsIn(request)).toContain('person');
+  expect(intentsIn(other)).not.toContain('person');
+});
+
+it('reads Arabizi by the Arabic word tables', () => {
+  expect(intentsIn('el sayara e7tara2et')).toContain('emergency');
+});

@@ -14,6 +14,8 @@ export interface Receipts {
   setMode(mode: 'post' | 'hold' | 'drop'): void;
   /** Posts the held ones in order, and waits for their answers. */
   release(): Promise<void>;
+  /** Hands over the held ones, for the caller to post in its own way. */
+  take(): Webhook[];
   stop(): Promise<void>;
 }
 
@@ -50,6 +52,7 @@ export function createReceipts(webhookUrl: string): Receipts {
     async release() {
       for (const webhook of held.splice(0)) await postWebhook(webhookUrl, webhook);
     },
+    take: () => held.splice(0),
     async stop() {
       stopping.abort();
       await Promise.all(underWay);

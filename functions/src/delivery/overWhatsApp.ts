@@ -3,7 +3,7 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { chatKeyOf, type Conversation } from '../../../domain/conversation';
-import { addMs, MINUTE_MS, SECOND_MS } from '../../../domain/durations';
+import { addMs } from '../../../domain/durations';
 import { parseDocument } from '../../../domain/fields';
 import type { Failure } from '../../../domain/message';
 import { paths } from '../../../domain/paths';
@@ -22,11 +22,8 @@ import { updateIfUnchanged, type Version } from './claim';
 import { replySchema, type Reply } from './progress';
 import { applyReceipt } from './receipts';
 
-/** Far longer than an upload and a send can take, so an older claim has lost its worker. */
-const CLAIM_MS = 2 * MINUTE_MS;
-
-/** The pauses that Meta advises. After the last, the reply fails. */
-const BACKOFF_SECONDS = [1, 4, 16, 64, 256];
+/** An upload and a send take two timeouts at most, so a claim this old has lost its worker. */
+const CLAIM_TIMEOUTS = 6;
 
 interface Sending {
   conversation: Conversation;
@@ -52,7 +49,8 @@ export async function deliverOverWhatsApp(
     return 'next';
   };
 
-  if (claimedAt) return addMs(claimedAt, CLAIM_MS) > now ? 'wait' : fail('maybe_sent');
+  const claimMs = CLAIM_TIMEOUTS * server.whatsapp.timeoutMs;
+  if (claimedAt) return addMs(claimedAt, claimMs) > now ? 'wait' : fail('maybe_sent');
   if (retryAt && retryAt > now) return 'wait';
   if (isTooLate(reply, conversation, now)) return fail('window_closed');
 
@@ -104,15 +102,15 @@ async function sendClaimed(server: Server, claim: Version, sending: Sending): Pr
     ]);
   }
 
-  const pauseSeconds = BACKOFF_SECONDS[reply.backoffs];
-  if (failureOf(answer.fault) !== 'whatsapp_busy' || pauseSeconds === undefined) {
+  const pauseMs = server.whatsapp.backoffMs[reply.backoffs];
+  if (failureOf(answer.fault) !== 'whatsapp_busy' || pauseMs === undefined) {
     return failAttempt(server, number, tried, { fault: answer.fault, at });
   }
   await updateIfUnchanged(claim, {
     attempt: reply.attempt + 1,
     claimedAt: null,
     backoffs: reply.backoffs + 1,
-    retryAt: addMs(at, pauseSeconds * SECOND_MS),
+    retryAt: addMs(at, pauseMs),
   });
 }
 

@@ -12,7 +12,14 @@ import { readTemplate, type ListedTemplate } from './templates';
 type NumberAccess = Pick<WhatsAppNumber, 'id' | 'accessToken'>;
 type AccountAccess = Pick<WhatsAppNumber, 'businessAccountId' | 'accessToken'>;
 
-export interface WhatsAppApi {
+interface Timing {
+  /** How long one call may take. */
+  timeoutMs: number;
+  /** How long to put a reply off each time that WhatsApp is busy. After the last, it fails. */
+  backoffMs: number[];
+}
+
+export interface WhatsAppApi extends Timing {
   /** Answers with WhatsApp's id for the message. */
   send(number: NumberAccess, payload: Record<string, unknown>): Promise<string>;
   /** Shows the customer that this message, and all before it, have been read. */
@@ -25,11 +32,13 @@ export interface WhatsAppApi {
   checkNumber(number: NumberAccess): Promise<unknown>;
 }
 
-interface Settings {
+interface Settings extends Partial<Timing> {
   baseUrl: string;
   version: string;
-  timeoutMs?: number;
 }
+
+/** The pauses that Meta advises. */
+const BACKOFF_MS = [1, 4, 16, 64, 256].map((seconds) => seconds * SECOND_MS);
 
 const TEMPLATES_A_PAGE = 100;
 const META_FILE_ORIGIN = /^https:\/\/[\w.-]+\.(fbsbx\.com|fbcdn\.net|facebook\.com|whatsapp\.net)$/;
@@ -44,7 +53,7 @@ const neverConnectedSchema = z.object({
 });
 
 export function createWhatsAppApi(settings: Settings): WhatsAppApi {
-  const { baseUrl, version, timeoutMs = 20 * SECOND_MS } = settings;
+  const { baseUrl, version, timeoutMs = 20 * SECOND_MS, backoffMs = BACKOFF_MS } = settings;
 
   async function call<Result>(
     { accessToken }: { accessToken: string },
@@ -64,6 +73,9 @@ export function createWhatsAppApi(settings: Settings): WhatsAppApi {
   }
 
   return {
+    timeoutMs,
+    backoffMs,
+
     send: (number, payload) =>
       call(number, async (client) => {
         const answer = await client.messages.sendRaw({ phoneNumberId: number.id, payload });

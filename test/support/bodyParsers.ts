@@ -1,0 +1,10 @@
+import express from 'express';
+
+const options = { limit: '32mb', verify: (request, _response, body) => (request.rawBody = body) };
+
+/** Parse a body as Cloud Functions does before a handler sees the request. */
+export const bodyParsers = [
+  express.json(options),
+  express.text(options),
+  express.raw({ ...options, type: '*/*' }),
+];

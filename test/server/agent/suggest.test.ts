@@ -38,6 +38,16 @@ it('recalls the booking that the customer wants to move', async () => {
   );
 });
 
+it('gives the time of the booking once when the customer asks for it', async () => {
+  const { suggest, writes } = await aChatWithSara(
+    'oil change for my Patrol on Saturday at 4pm',
+    'yes',
+  );
+  await writes('When is my appointment?');
+
+  expect((await suggest()).draft.match(/Saturday 9 Jan at 4:00 pm/g)).toHaveLength(1);
+});
+
 it('answers just the last question once the colleague has spoken', async () => {
   const { suggest, saraReplies, writes } = await aChatWithSara('Any discount?');
   await saraReplies('Come and see us.');

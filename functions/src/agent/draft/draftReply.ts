@@ -40,10 +40,11 @@ export function draftReply(basis: Basis, setting: Setting, voice: Voice): string
   ];
   const reason = reasonToAnswer(basis, facts);
   const subject = subjectOf(basis, reason, setting.now);
+  const tellsBooking = facts.some((fact) => fact.kind === 'booking');
 
   const sentences = [
     newcomer && texts.greeting(conversation.customerName, newcomer, setting.tenant.name),
-    newcomer && subject && sayRecap(subject, basis, voice),
+    newcomer && subject && !tellsBooking && sayRecap(subject, basis, voice),
     ...facts.map((fact) => sayFact(fact, setting, voice)),
     sayTimeCheck(reading, reason, voice) ??
       textFor(texts.reasons, reason ?? '') ??

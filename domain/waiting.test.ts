@@ -77,6 +77,13 @@ describe('a reply', () => {
     expect(failed(answeredTwice, aReply()).waitingSince).toBeNull();
   });
 
+  it('that is accepted late does not stand in for a failed answer to a newer question', () => {
+    const question = aMessage({ arrival: 1, sentAt: ASKED_AT });
+    const afterLateReceipt = sent(sent(waiting, aReply()), aReply({ id: 'older' }), question);
+
+    expect(failed(afterLateReceipt, aReply()).waitingSince).toEqual(ASKED_AT);
+  });
+
   it('from the agent hands the chat over when it fails', () => {
     expect(failed(aConversation(), aReply({ author: 'agent' }))).toMatchObject({
       state: 'needs_human',

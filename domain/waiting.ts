@@ -62,14 +62,18 @@ export function afterReplySent(
   // After a notice the inbox still shows what the customer asked.
   if (reply.isNotice) return NO_CHANGE;
 
+  // A reply that is accepted after later messages have been answered changes nothing.
+  const { waitingSince } = conversation;
+  if (arrivedSince && (waitingSince === null || waitingSince > arrivedSince.sentAt))
+    return NO_CHANGE;
+
   const isLatest = !arrivedSince && reply.sentAt >= conversation.lastMessageAt;
   const shown = isLatest ? { preview: previewOf(reply), lastMessageAt: reply.sentAt } : {};
   const answeredArrivals = arrivedSince?.arrival ? arrivedSince.arrival - 1 : conversation.arrivals;
-  const stillWaiting = arrivedSince !== null && conversation.waitingSince !== null;
   return {
     fields: {
       ...shown,
-      waitingSince: stillWaiting ? arrivedSince.sentAt : null,
+      waitingSince: arrivedSince?.sentAt ?? null,
       overdue: false,
       handledArrivals: Math.max(conversation.handledArrivals, answeredArrivals),
       lastAnswer: answerWith(conversation, reply.id),

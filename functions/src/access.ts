@@ -27,7 +27,17 @@ export function parseInput<Schema extends z.ZodType>(
   input: unknown,
 ): z.output<Schema> {
   const parsed = schema.safeParse(input);
-  if (parsed.success) return parsed.data;
-  const problem = shorten(z.prettifyError(parsed.error), MAX_ERROR_CHARACTERS);
-  throw new HttpsError('invalid-argument', problem);
+  if (!parsed.success) {
+    const problem = shorten(z.prettifyError(parsed.error), MAX_ERROR_CHARACTERS);
+    throw new HttpsError('invalid-argument', problem);
+  }
+  if (holdsHalfAnEmoji(parsed.data)) {
+    throw new HttpsError('invalid-argument', 'A text holds half an emoji, which cannot be stored.');
+  }
+  return parsed.data;
+}
+
+function holdsHalfAnEmoji(value: unknown): boolean {
+  if (typeof value === 'string') return /\p{Surrogate}/u.test(value);
+  return typeof value === 'object' && Object.values(value ?? {}).some(holdsHalfAnEmoji);
 }

@@ -22,6 +22,7 @@ import { countOutcome } from '../../functions/src/stats/dailyStats';
 import { createWebApp } from '../../functions/src/webApp';
 import { createWhatsAppApi } from '../../functions/src/whatsapp/api';
 import { answerWebhook } from '../../functions/src/whatsapp/webhook';
+import { bodyParsers } from './bodyParsers';
 import { NOW } from './builders';
 import { seedCompany, type CompanyFacts } from './company';
 import { noteProject } from './indexes';
@@ -39,13 +40,11 @@ function aClock() {
   };
 }
 
-/** Parses bodies as Cloud Functions does before a handler sees the request. */
 function httpFunctions(server: () => Server) {
-  const options = { limit: '32mb', verify: (request, _response, body) => (request.rawBody = body) };
   let webApp;
   return express()
     .set('env', 'test')
-    .use(express.json(options), express.text(options), express.raw({ ...options, type: '*/*' }))
+    .use(bodyParsers)
     .use('/whatsappWebhook', (request, response) => answerWebhook(server(), request, response))
     .use('/web', (request, response) => (webApp ??= createWebApp(server()))(request, response));
 }

@@ -1,5 +1,6 @@
 import type { Message } from '../../../domain/message';
 import { paths, type ChatKey } from '../../../domain/paths';
+import { updateIfUnchanged } from '../delivery/claim';
 import type { Server } from '../server';
 
 /** An outcome is `contacted` once a colleague has written after it. */
@@ -15,8 +16,5 @@ export async function markOutcomesContacted(
     .where('status', '==', 'new')
     .where('createdAt', '<=', message.sentAt)
     .get();
-  // The precondition keeps this from undoing a `done` that an administrator set meanwhile.
-  await Promise.all(
-    docs.map((doc) => doc.ref.update({ status: 'contacted' }, { lastUpdateTime: doc.updateTime })),
-  );
+  await Promise.all(docs.map((doc) => updateIfUnchanged(doc, { status: 'contacted' })));
 }

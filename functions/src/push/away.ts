@@ -1,3 +1,4 @@
+import { updateIfUnchanged } from '../delivery/claim';
 import { runAll } from '../runAll';
 import type { Server } from '../server';
 
@@ -7,15 +8,6 @@ export async function endTimedAway(server: Server): Promise<void> {
     .where('status', '==', 'away')
     .where('awayUntil', '<=', server.now())
     .get();
-  await runAll(
-    docs.map((found) =>
-      server.db.runTransaction(async (transaction) => {
-        // Someone who has chosen a new Away since the query keeps it.
-        const current = await transaction.get(found.ref);
-        if (current.updateTime?.isEqual(found.updateTime)) {
-          transaction.update(found.ref, { status: 'available', awayUntil: null });
-        }
-      }),
-    ),
-  );
+  // Someone who has chosen a new Away since the query keeps it.
+  await runAll(docs.map((doc) => updateIfUnchanged(doc, { status: 'available', awayUntil: null })));
 }

@@ -6,7 +6,7 @@ import type { Message } from '../../../domain/message';
 import { paths } from '../../../domain/paths';
 import { userSchema, type User } from '../../../domain/user';
 import { readActiveUser } from '../company';
-import { once } from '../once';
+import { unlessDone } from '../once';
 import { runAll } from '../runAll';
 import type { Server } from '../server';
 import { notify } from './notify';
@@ -33,19 +33,15 @@ export async function pushAboutMessage(
   const occasion = occasionOf(conversation, message);
   if (!occasion) return;
 
-  const audience =
-    occasion === 'needs_person'
-      ? await teamAt(server, conversation)
-      : await assigneeOf(server, conversation);
-  if (!(await once(server, conversation.tenantId, `push_${conversation.id}_${message.id}`))) return;
-
   const shown =
     occasion === 'message' ? { ...conversation, preview: previewOf(message) } : conversation;
-  await runAll(
-    audience
-      .filter((user) => user.id !== message.event?.actorId)
-      .map((user) => notify(server, user, occasion, shown)),
-  );
+  const audienceOf = occasion === 'needs_person' ? teamAt : assigneeOf;
+  const name = `push_${conversation.id}_${message.id}`;
+  await unlessDone(server, conversation.tenantId, name, async () => {
+    const audience = await audienceOf(server, conversation);
+    const others = audience.filter((user) => user.id !== message.event?.actorId);
+    await runAll(others.map((user) => notify(server, user, occasion, shown)));
+  });
 }
 
 export async function remindHolder(server: Server, conversation: Conversation): Promise<void> {

@@ -1,67 +1,8 @@
-import { DESK_URL } from '../../../dev/addresses';
-import { openSaturdayToThursday } from '../../../dev/demo/company';
-import { DEV_WHATSAPP_TOKEN } from '../../../dev/settings';
 import { adminRequestSchema } from '../../../domain/admin/requests';
 import { paths } from '../../../domain/paths';
-import {
-  A_LEAD,
-  aNewLocation,
-  aNewPerson,
-  anAdministrator,
-  everythingUnder,
-} from '../../support/administrator';
-import { seedCompany, type Company } from '../../support/company';
-
-const both = { en: 'Changed', ar: 'معدّل' };
-
-/** One well-formed request of each kind, naming things that this company has. */
-async function everyRequestAbout(company: Company) {
-  const { id: conversationId } = await company.addChat({
-    labels: ['sales'],
-    steps: [{ customer: 'Hello' }, { outcome: A_LEAD }],
-  });
-  const [{ id: outcomeId }] = await company.readOutcomes();
-  const userId = company.sara.id;
-  const locationId = 'riyadh';
-  const days = { from: '2027-01-01', to: '2027-01-31' };
-  const connection = {
-    phoneNumberId: company.riyadh.phoneNumberId,
-    businessAccountId: '77777',
-    accessToken: DEV_WHATSAPP_TOKEN,
-  };
-  return Object.entries({
-    readSetUp: {},
-    listPeople: {},
-    checkAddresses: { emails: ['omar@dune.example'] },
-    importPeople: { people: [aNewPerson()] },
-    addPerson: { person: aNewPerson({ email: 'lina@dune.example' }) },
-    updatePerson: { userId, details: aNewPerson({ role: 'admin' }) },
-    deactivatePerson: { userId },
-    restorePerson: { userId },
-    saveAgent: { settings: { agentName: 'Changed' } },
-    saveModel: { model: { make: 'Kia', name: 'Rio', prices: {} } },
-    deleteModel: { key: 'nissan patrol' },
-    saveAnswer: { answer: { question: both, answer: both } },
-    deleteAnswer: { key: 'is there parking at the showroom?' },
-    saveLocation: { locationId, details: aNewLocation() },
-    saveWeeklyHours: { locationId, weekly: openSaturdayToThursday().weekly },
-    saveException: { locationId, exception: { name: 'Stock-take', ...days, shifts: [] } },
-    deleteException: { locationId, key: '2027-02-22/2027-02-22' },
-    connectWhatsApp: { locationId, connection },
-    disconnectWhatsApp: { locationId },
-    allowSite: { site: 'dealer.example' },
-    removeSite: { site: DESK_URL },
-    saveLabel: { labelId: 'sales', details: { name: 'Changed', colour: '#000000' } },
-    deleteLabel: { labelId: 'sales' },
-    saveReply: { replyId: 'checking', details: { title: both, body: both } },
-    deleteReply: { replyId: 'checking' },
-    syncTemplates: {},
-    saveReactivation: { reactivation: null },
-    listOutcomes: { filter: { locationId: 'dubai', ...days } },
-    markOutcomeDone: { outcomeId },
-    eraseCustomer: { conversationId },
-  }).map(([action, fields]) => ({ action, ...fields, tenantId: company.tenantId }));
-}
+import { anAdministrator, everythingUnder } from '../../support/administrator';
+import { everyRequestAbout } from '../../support/adminRequests';
+import { seedCompany } from '../../support/company';
 
 it('lets an administrator do every action there is', async () => {
   const { ask, company } = await anAdministrator();

@@ -9,6 +9,10 @@ import type { Server } from './server';
 
 const MAX_ERROR_CHARACTERS = 500;
 
+export function inactiveAccount(): HttpsError {
+  return new HttpsError('permission-denied', 'This account is not active.');
+}
+
 /** A token outlives its account and role by up to an hour, so the stored user decides. */
 export async function requireCaller(
   server: Server,
@@ -18,7 +22,7 @@ export async function requireCaller(
   const claims = claimsSchema.safeParse(token).data;
   const user =
     claims && (await readActiveUser(server, { tenantId: claims.tenantId, userId: token.uid }));
-  if (!user) throw new HttpsError('permission-denied', 'This account is not active.');
+  if (!user) throw inactiveAccount();
   return user;
 }
 

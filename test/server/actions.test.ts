@@ -1,6 +1,8 @@
 import { actionSchema } from '../../domain/actions';
+import { paths } from '../../domain/paths';
 import { actOnConversation } from '../../functions/src/conversations/act';
 import { aUser, inDubai } from '../support/builders';
+import { seedCompany } from '../support/company';
 import { customerWrites } from '../support/customer';
 import { aTestServer } from '../support/testServer';
 
@@ -17,10 +19,12 @@ async function aWaitingChat(facts?, script?) {
 }
 
 it('gives twenty simultaneous Take overs one winner', async () => {
-  const { act, tenantId, chat, readChat } = await aWaitingChat();
+  const { act, server, tenantId, chat, readChat } = await aWaitingChat();
   const team = Array.from({ length: 20 }, (_, n) =>
     aUser({ id: `user${n}`, displayName: `User ${n}`, tenantId }),
   );
+  const users = server.db.collection(paths.users(tenantId));
+  await Promise.all(team.map((user) => users.doc(user.id).set(user)));
 
   const results = await Promise.all(team.map((user) => act(user, 'takeOver')));
 
@@ -35,11 +39,19 @@ it('gives twenty simultaneous Take overs one winner', async () => {
 }, 120_000);
 
 it("finds no chat for another company's administrator", async () => {
-  const { act } = await aWaitingChat();
+  const { act, server } = await aWaitingChat();
+  const { admin: outsider } = await seedCompany(server);
 
-  await expect(act(aUser({ tenantId: 'pearl', role: 'admin' }), 'takeOver')).rejects.toMatchObject({
+  await expect(act(outsider, 'takeOver')).rejects.toMatchObject({
     code: 'not-found',
   });
+});
+
+it('refuses a caller who was deactivated while the call was on its way', async () => {
+  const { act, sara, changeUser } = await aWaitingChat();
+  await changeUser(sara, { active: false });
+
+  await expect(act(sara, 'takeOver')).rejects.toMatchObject({ code: 'permission-denied' });
 });
 
 describe('assigning', () => {

@@ -58,10 +58,18 @@ export async function suggestReply(
     : fixed;
 
   const suggestion = { draft, basedOnMessageId: basedOn.id };
-  await server.db
-    .collection(paths.suggestions(chat))
-    .add({ ...suggestion, conversationId: conversation.id, createdAt: server.now() });
+  await storeSuggestion(server, chat, suggestion);
   return suggestion;
+}
+
+/** Stores nothing for a customer who was erased while the draft was being made. */
+function storeSuggestion(server: Server, chat: ChatKey, suggestion: Suggestion): Promise<void> {
+  const ref = server.db.collection(paths.suggestions(chat)).doc();
+  const { conversationId } = chat;
+  return server.db.runTransaction(async (transaction) => {
+    if (!(await readConversation(server, chat, transaction))) return;
+    transaction.create(ref, { ...suggestion, conversationId, createdAt: server.now() });
+  });
 }
 
 /** The customer's last run of messages, unless a colleague has answered it. */

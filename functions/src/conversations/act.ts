@@ -8,6 +8,7 @@ import { assign, handBack, holds, returnToTeam, takeOver } from '../../../domain
 import { paths } from '../../../domain/paths';
 import { leadsTeam, type User } from '../../../domain/user';
 import { dismissWait, noteCall } from '../../../domain/waiting';
+import { inactiveAccount } from '../access';
 import { readActiveUser, readLocation } from '../company';
 import { redeliver } from '../delivery/redeliver';
 import { recordOutcome } from '../outcomes/record';
@@ -39,7 +40,12 @@ export async function actOnConversation(
     return redeliver(server, caller, { ...chat, messageId: input.messageId });
   }
   return server.db.runTransaction(async (transaction) => {
-    const conversation = await readConversation(server, chat, transaction);
+    const [conversation, stillActive] = await Promise.all([
+      readConversation(server, chat, transaction),
+      // Read again here, so that nobody takes a chat while they are being deactivated.
+      readActiveUser(server, { tenantId: caller.tenantId, userId: caller.id }, transaction),
+    ]);
+    if (!stillActive) throw inactiveAccount();
     if (!conversation) throw new HttpsError('not-found', 'There is no such conversation.');
     const act = { server, transaction, caller, conversation };
 

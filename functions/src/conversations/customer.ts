@@ -35,7 +35,9 @@ export function saveCustomer(
   chat: ChatKey,
   fields: Partial<Customer>,
 ): void {
-  const stored = fields.phone ? { ...fields, phoneKeys: phoneKeysOf(fields.phone) } : fields;
+  const { phone } = fields;
+  const stored =
+    phone === undefined ? fields : { ...fields, phoneKeys: phone ? phoneKeysOf(phone) : [] };
   transaction.set(server.db.doc(serverPaths.customer(chat)), stored, { merge: true });
 }
 

@@ -1,6 +1,7 @@
 // The sweep's work on conversations. Each step finds its chats by query, so an idle run reads none.
 import type { Query } from 'firebase-admin/firestore';
 
+import type { Location } from '../../../domain/company';
 import {
   chatKeyOf,
   conversationSchema,
@@ -11,6 +12,7 @@ import {
 import { addMs, MINUTE_MS } from '../../../domain/durations';
 import { parseDocument } from '../../../domain/fields';
 import { CLOSE_AFTER_MS, closeIfQuiet } from '../../../domain/ownership';
+import { paths } from '../../../domain/paths';
 import { isOverdue } from '../../../domain/waiting';
 import { takeAgentTurn } from '../agent/turn';
 import { readLocation } from '../company';
@@ -40,8 +42,9 @@ export function flagOverdueChats(server: Server): Promise<void> {
   const waiting = allChats(server)
     .where('attention', '==', 'waiting')
     .where('waitingSince', '<', addMs(server.now(), -MINUTE_MS));
+  const locationOf = locationReader(server);
   return forEachChat(waiting, async (found) => {
-    const location = await readLocation(server, found);
+    const location = await locationOf(found);
     const isNewlyOverdue = (conversation: Conversation): boolean =>
       !conversation.overdue && isOverdue(conversation, location, server.now());
     if (!isNewlyOverdue(found)) return;
@@ -59,6 +62,17 @@ export function resumeAgentTurns(server: Server): Promise<void> {
     .where('agentDueAt', '<', addMs(server.now(), -AGENT_GRACE_MS))
     .limit(CHATS_A_RUN);
   return forEachChat(stalled, (found) => takeAgentTurn(server, chatKeyOf(found)));
+}
+
+/** Reads each location once, however many of its chats are waiting. */
+function locationReader(server: Server): (conversation: Conversation) => Promise<Location> {
+  const locations = new Map<string, Promise<Location>>();
+  return (conversation) => {
+    const path = paths.location(conversation.tenantId, conversation.locationId);
+    const location = locations.get(path) ?? readLocation(server, conversation);
+    locations.set(path, location);
+    return location;
+  };
 }
 
 function allChats(server: Server): Query {

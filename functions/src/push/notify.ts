@@ -11,6 +11,8 @@ import type { Server } from '../server';
 import { serverPaths } from '../serverPaths';
 import { wordsOfChat, wordsOfSummary, type Occasion } from './wording';
 
+const MAX_DEVICES = 20;
+
 export async function notify(
   server: Server,
   user: User,
@@ -19,7 +21,7 @@ export async function notify(
 ): Promise<void> {
   if (!user.pushEnabled || !isAvailable(user, server.now())) return;
   const key = { tenantId: user.tenantId, userId: user.id };
-  const devices = await server.db.collection(paths.devices(key)).get();
+  const devices = await server.db.collection(paths.devices(key)).limit(MAX_DEVICES).get();
   if (devices.empty) return;
 
   const { loudness, summaryCount } = await planNextPush(server, user, conversation.id);

@@ -1,6 +1,5 @@
 // The operator's command: `npm run operator`. It acts with Google's application default credentials.
 import { initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
@@ -50,9 +49,8 @@ function readOptions<Schema extends z.ZodObject>(schema: Schema, args: string[])
   throw new Error([...faults, '', USAGE].join('\n'));
 }
 
-function connect(projectId: string): Pick<Server, 'db' | 'auth'> {
-  const app = initializeApp({ projectId });
-  return { db: getFirestore(app), auth: getAuth(app) };
+function connect(projectId: string): Pick<Server, 'db'> {
+  return { db: getFirestore(initializeApp({ projectId })) };
 }
 
 async function create(args: string[]): Promise<string> {

@@ -14,8 +14,8 @@ import type { Template } from '../../domain/template';
 import type { User } from '../../domain/user';
 import type { Server } from '../../functions/src/server';
 import { serverPaths } from '../../functions/src/serverPaths';
-import { createAccount, type NewAccount } from '../../functions/src/signIn/accounts';
 import { DEV_WHATSAPP_TOKEN } from '../settings';
+import { createAccount, type NewAccount } from './account';
 
 export interface CompanyPlan {
   tenant: z.input<typeof tenantSchema>;

@@ -15,13 +15,9 @@ import { toLatinDigits, withoutDirectionMarks } from '../text';
 import { userSchema } from '../user';
 import { siteSchema } from './site';
 
-export const personDetailsSchema = userSchema.pick({
-  displayName: true,
-  role: true,
-  locationId: true,
-});
-
-export const newPersonSchema = personDetailsSchema.extend({ email: emailSchema });
+export const newPersonSchema = userSchema
+  .pick({ displayName: true, role: true, locationId: true })
+  .extend({ email: emailSchema });
 export type NewPerson = z.infer<typeof newPersonSchema>;
 
 export const agentSettingsSchema = tenantSchema.pick({

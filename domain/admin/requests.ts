@@ -13,14 +13,12 @@ import {
   modelSchema,
   newPersonSchema,
   outcomeFilterSchema,
-  personDetailsSchema,
   reactivationSchema,
   replyDetailsSchema,
   weeklyHoursSchema,
   whatsappConnectionSchema,
 } from './inputs';
 
-/** As many as Firebase Auth looks up at once. */
 export const ADDRESSES_A_CHECK = 100;
 export const PEOPLE_A_BATCH = 20;
 
@@ -33,7 +31,7 @@ function action<Name extends string>(name: Name): z.ZodObject<{ action: z.ZodLit
 /** Each is safe to repeat. A new document's id is made in the console for that reason. */
 const changeSchema = z.discriminatedUnion('action', [
   action('addPerson').extend({ person: newPersonSchema }),
-  action('updatePerson').extend({ userId: idSchema, details: personDetailsSchema }),
+  action('updatePerson').extend({ userId: idSchema, details: newPersonSchema }),
   action('deactivatePerson').extend({ userId: idSchema }),
   action('restorePerson').extend({ userId: idSchema }),
 
@@ -44,6 +42,7 @@ const changeSchema = z.discriminatedUnion('action', [
   action('deleteAnswer').extend({ key: entryKeySchema }),
 
   action('saveLocation').extend({ locationId: idSchema, details: locationDetailsSchema }),
+  action('deleteLocation').extend({ locationId: idSchema }),
   action('saveWeeklyHours').extend({ locationId: idSchema, ...weeklyHoursSchema.shape }),
   action('saveException').extend({
     locationId: idSchema,

@@ -20,6 +20,7 @@ const refusalSchema = z.enum([
   'last_admin',
   'name_taken',
   'too_many',
+  'location_in_use',
   'number_taken',
   'token_refused',
   'number_unknown',

@@ -42,6 +42,13 @@ describe('asking for a code', () => {
     expect(await request()).toEqual({ status: 'unknown_email' });
   });
 
+  it('mails nothing to an address that someone put on their own Auth user', async () => {
+    const { request, server, company } = await signInDesk();
+    await server.auth.updateUser(company.sara.id, { email: 'sara@home.example' });
+
+    expect(await request({ email: 'sara@home.example' })).toEqual({ status: 'unknown_email' });
+  });
+
   it('ignores case and spaces in the address', async () => {
     const { request, email } = await signInDesk();
 
@@ -97,6 +104,17 @@ describe('a code', () => {
     const result = await verify(lastCode().replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]));
 
     expect(result).toEqual({ status: 'verified', token: expect.any(String) });
+  });
+
+  it('gives someone who signs in for the first time their company and role as claims', async () => {
+    const { request, verify, lastCode, server, company } = await signInDesk();
+    await server.auth.deleteUser(company.sara.id);
+    await request();
+
+    await verify(lastCode());
+
+    const { customClaims } = await server.auth.getUser(company.sara.id);
+    expect(customClaims).toEqual({ tenantId: company.tenantId, role: 'staff' });
   });
 
   it('is stored only as a hash', async () => {

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { localDate } from '../../../domain/localTime';
 import { paths } from '../../../domain/paths';
 import type { User } from '../../../domain/user';
-import { createAccount } from '../../../functions/src/signIn/accounts';
+import { createAccount } from '../../demo/account';
 import { connectAdmin } from '../../backend/environment';
 import { storeChat, type ChatScript, type Step } from '../../demo/chat';
 import { storeCompany } from '../../demo/company';
@@ -72,5 +72,15 @@ export async function storeCrowdedShowroom(): Promise<User> {
   await server.db
     .doc(paths.conversation({ tenantId, conversationId: 'visitor' }))
     .update({ 'preview.kind': 'image', 'preview.text': '' });
+  return lead;
+}
+
+/** Its inbox holds a chat that the app cannot read. */
+export async function storeUnreadableShowroom(): Promise<User> {
+  const lead = await storeCrowdedShowroom();
+  const { tenantId, locationId } = lead;
+  await server.db
+    .collection(paths.conversations(tenantId))
+    .add({ inInbox: true, locationId, urgencyRank: 0, waitRank: 0 });
   return lead;
 }

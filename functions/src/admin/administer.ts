@@ -9,7 +9,7 @@ import { allowSite, removeSite, saveAgent, saveReactivation } from './companySet
 import { eraseCustomer } from './erase';
 import { answersOf, exceptionsOf, modelsOf, putEntry, removeEntry } from './keyedLists';
 import { deleteLabel, saveLabel } from './labels';
-import { saveLocation, saveWeeklyHours } from './locations';
+import { deleteLocation, saveLocation, saveWeeklyHours } from './locations';
 import { addPerson, checkAddresses, importPeople } from './newPeople';
 import { listOutcomes, markOutcomeDone } from './outcomes';
 import { deactivatePerson, listPeople, restorePerson, updatePerson } from './people';
@@ -58,6 +58,8 @@ function handle(server: Server, caller: User, request: Asked<string>): Promise<o
       return removeEntry(server, answersOf(tenantId), request.key);
     case 'saveLocation':
       return saveLocation(server, tenantId, request);
+    case 'deleteLocation':
+      return deleteLocation(server, tenantId, request);
     case 'saveWeeklyHours':
       return saveWeeklyHours(server, tenantId, request);
     case 'saveException':

@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Query, Transaction } from 'firebase-admin/firestore';
 
 import type { Asked } from '../../../domain/admin/requests';
 import { DONE, type ChangeResult } from '../../../domain/admin/results';
@@ -60,6 +60,29 @@ export function saveLocation(
     name: { field: 'name', value: details.name },
     fields: details,
     initial: { tenantId, hours: STARTING_HOURS, phoneNumberId: null },
+  });
+}
+
+/** For one that was made by mistake. People and chats cannot do without their location. */
+export function deleteLocation(
+  { db }: Server,
+  tenantId: string,
+  { locationId }: Asked<'deleteLocation'>,
+): Promise<ChangeResult> {
+  const firstIn = (collection: string): Query =>
+    db.collection(collection).where('locationId', '==', locationId).limit(1);
+
+  return db.runTransaction<ChangeResult>(async (transaction) => {
+    const [location, people, chats] = await Promise.all([
+      transaction.get(db.doc(paths.location(tenantId, locationId))),
+      transaction.get(firstIn(paths.users(tenantId))),
+      transaction.get(firstIn(paths.conversations(tenantId))),
+    ]);
+    if (location.get('phoneNumberId') || !people.empty || !chats.empty) {
+      return { status: 'location_in_use' };
+    }
+    transaction.delete(location.ref);
+    return DONE;
   });
 }
 

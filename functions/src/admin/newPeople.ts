@@ -1,98 +1,62 @@
-// Adds people. An account takes three writes that no transaction spans, so asking again finishes
-// one that a crash left half made.
-import type { UserRecord } from 'firebase-admin/auth';
-import { createHash } from 'node:crypto';
+// Adds people. An address belongs to one person, in one company.
+import type { Transaction } from 'firebase-admin/firestore';
 
 import type { NewPerson } from '../../../domain/admin/inputs';
-import {
-  DONE,
-  type ChangeResult,
-  type Standing,
-  type Standings,
-} from '../../../domain/admin/results';
+import { DONE, type ChangeResult, type Standings } from '../../../domain/admin/results';
 import { paths } from '../../../domain/paths';
-import { runAll } from '../runAll';
+import { userSchema } from '../../../domain/user';
 import type { Server } from '../server';
-import { completeAccount, createAccount } from '../signIn/accounts';
+import { findUsersByEmail } from '../signIn/accounts';
 import { requireLocation } from './locations';
 
-type Accounts = Pick<Server, 'db' | 'auth'>;
+type Store = Pick<Server, 'db'>;
 
-/** The id shows which company began an account, even before it has claims or a document. */
-function accountIdFor(tenantId: string, email: string): string {
-  return createHash('sha256').update(`${tenantId}/${email}`).digest('hex').slice(0, 28);
-}
-
-async function signInsByEmail(
-  { auth }: Accounts,
-  emails: string[],
-): Promise<Map<string | undefined, UserRecord>> {
-  const { users } = await auth.getUsers(emails.map((email) => ({ email })));
-  return new Map(users.map((user) => [user.email, user]));
-}
-
-async function standingOf(
-  { db }: Accounts,
+export async function checkAddresses(
+  server: Store,
   tenantId: string,
-  signIn: UserRecord | undefined,
-): Promise<Standing> {
-  if (!signIn?.email) return 'new';
-  const user = await db.doc(paths.user({ tenantId, userId: signIn.uid })).get();
-  if (user.exists) return 'already_here';
-  return signIn.uid === accountIdFor(tenantId, signIn.email) ? 'new' : 'address_taken';
+  emails: string[],
+  transaction?: Transaction,
+): Promise<Standings> {
+  const standings: Standings = Object.fromEntries(emails.map((email) => [email, 'new']));
+  for (const holder of await findUsersByEmail(server, emails, transaction)) {
+    standings[holder.email] = holder.tenantId === tenantId ? 'already_here' : 'address_taken';
+  }
+  return standings;
 }
 
 /** Someone who is here already stays exactly as they are. */
-async function addIfNew(server: Accounts, tenantId: string, person: NewPerson): Promise<Standing> {
-  const signIn = (await signInsByEmail(server, [person.email])).get(person.email);
-  const standing = await standingOf(server, tenantId, signIn);
-  if (standing === 'new') {
-    const account = { ...person, tenantId, id: accountIdFor(tenantId, person.email) };
-    await (signIn ? completeAccount(server, account) : createAccount(server, account));
-  }
-  return standing;
-}
-
-export async function addPerson(
-  server: Accounts,
-  tenantId: string,
-  person: NewPerson,
-): Promise<ChangeResult> {
-  await requireLocation(server, tenantId, person.locationId);
-  const standing = await addIfNew(server, tenantId, person);
-  return standing === 'new' ? DONE : { status: standing };
-}
-
-/** What an import would find, for its preview. */
-export async function checkAddresses(
-  server: Accounts,
-  tenantId: string,
-  emails: string[],
-): Promise<Standings> {
-  const signIns = await signInsByEmail(server, emails);
-  const standings: Standings = {};
-  await runAll(
-    emails.map(async (email) => {
-      standings[email] = await standingOf(server, tenantId, signIns.get(email));
-    }),
-  );
-  return standings;
-}
-
-export async function importPeople(
-  server: Accounts,
+export function importPeople(
+  server: Store,
   tenantId: string,
   people: NewPerson[],
 ): Promise<Standings> {
-  const locationIds = new Set(people.map(({ locationId }) => locationId));
-  await Promise.all([...locationIds].map((id) => requireLocation(server, tenantId, id)));
-
+  const users = server.db.collection(paths.users(tenantId));
   const byEmail = new Map(people.map((person) => [person.email, person]));
-  const standings: Standings = {};
-  await runAll(
-    [...byEmail].map(async ([email, person]) => {
-      standings[email] = await addIfNew(server, tenantId, person);
-    }),
-  );
-  return standings;
+  const locationIds = new Set(people.map(({ locationId }) => locationId));
+
+  return server.db.runTransaction(async (transaction) => {
+    for (const id of locationIds) await requireLocation(server, tenantId, id, transaction);
+    const standings = await checkAddresses(server, tenantId, [...byEmail.keys()], transaction);
+    for (const [email, person] of byEmail) {
+      if (standings[email] !== 'new') continue;
+      const user = userSchema.omit({ id: true }).parse({ ...person, tenantId, active: true });
+      transaction.create(users.doc(), user);
+    }
+    return standings;
+  });
+}
+
+export async function addPerson(
+  server: Store,
+  tenantId: string,
+  person: NewPerson,
+): Promise<ChangeResult> {
+  const standings = await importPeople(server, tenantId, [person]);
+  return refusalIn(standings) ?? DONE;
+}
+
+/** Null when every address was free. */
+export function refusalIn(standings: Standings): ChangeResult | null {
+  const status = Object.values(standings).find((standing) => standing !== 'new');
+  return status ? { status } : null;
 }

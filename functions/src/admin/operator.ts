@@ -11,7 +11,7 @@ import type { Server } from '../server';
 import { saveLocation } from './locations';
 import { addPerson, checkAddresses } from './newPeople';
 
-type Accounts = Pick<Server, 'db' | 'auth'>;
+type Store = Pick<Server, 'db'>;
 
 const FIRST_LOCATION_ID = 'main';
 const STARTING_AGENT_NAME = 'Miftah';
@@ -24,7 +24,7 @@ interface NewCompany {
 
 /** Makes whichever of the three is missing, so a second run finishes a first that broke off. */
 export async function createCompany(
-  server: Accounts,
+  server: Store,
   { company, location, administrator }: NewCompany,
 ): Promise<'created' | 'unchanged'> {
   const ref = server.db.doc(paths.tenant(company.id));
@@ -54,7 +54,7 @@ export async function createCompany(
 }
 
 export async function setPaidFeatures(
-  { db }: Accounts,
+  { db }: Store,
   tenantId: string,
   paidFeatures: Tenant['paidFeatures'],
 ): Promise<void> {

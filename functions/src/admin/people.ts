@@ -1,5 +1,5 @@
 // Changes to the people whom a company already has.
-import { FieldPath } from 'firebase-admin/firestore';
+import { FieldPath, type Transaction } from 'firebase-admin/firestore';
 
 import type { Asked } from '../../../domain/admin/requests';
 import { DONE, type ChangeResult, type PeoplePage } from '../../../domain/admin/results';
@@ -11,8 +11,10 @@ import { userSchema, type User } from '../../../domain/user';
 import { readConversation, saveChange } from '../conversations/store';
 import { runAll } from '../runAll';
 import type { Server } from '../server';
+import { endSessions, syncClaims } from '../signIn/sessions';
 import { pagesOf, readAll, requireFound } from './documents';
 import { requireLocation } from './locations';
+import { checkAddresses, refusalIn } from './newPeople';
 
 const PEOPLE_A_PAGE = 500;
 
@@ -35,12 +37,14 @@ export async function updatePerson(
   { userId, details }: Asked<'updatePerson'>,
 ): Promise<ChangeResult> {
   const key = { tenantId, userId };
-  await requireLocation(server, tenantId, details.locationId);
+  const before = await requireUser(server, key);
   const result = await changeUser(server, key, details);
   if (result.status !== 'done') return result;
 
+  // Whoever has the old address may have signed in with it.
+  if (details.email !== before.email) await signOutEverywhere(server, key);
   await runAll([
-    server.auth.setCustomUserClaims(userId, { tenantId, role: details.role }),
+    syncClaims(server, { ...before, ...details }),
     changeChatsOf(server, key, () => ({ fields: { assigneeName: details.displayName } })),
   ]);
   return DONE;
@@ -57,8 +61,7 @@ export async function deactivatePerson(
   if (result.status !== 'done') return result;
 
   await runAll([
-    server.auth.revokeRefreshTokens(userId),
-    server.db.recursiveDelete(server.db.collection(paths.devices(key))),
+    signOutEverywhere(server, key),
     changeChatsOf(server, key, (conversation) => returnToTeam(conversation, caller)),
   ]);
   return DONE;
@@ -72,27 +75,48 @@ export function restorePerson(
   return changeUser(server, { tenantId, userId }, { active: true });
 }
 
+async function requireUser({ db }: Server, key: UserKey, transaction?: Transaction): Promise<User> {
+  const ref = db.doc(paths.user(key));
+  const snapshot = await (transaction ? transaction.get(ref) : ref.get());
+  return parseDocument(userSchema, requireFound(snapshot, 'person'));
+}
+
 function administers({ active, role }: User): boolean {
   return active && role === 'admin';
 }
 
 /** In a transaction, so that two administrators who remove each other cannot both succeed. */
-function changeUser({ db }: Server, key: UserKey, fields: Partial<User>): Promise<ChangeResult> {
-  const ref = db.doc(paths.user(key));
+function changeUser(server: Server, key: UserKey, fields: Partial<User>): Promise<ChangeResult> {
+  const { db } = server;
+  const { tenantId } = key;
   const administrators = db
-    .collection(paths.users(key.tenantId))
+    .collection(paths.users(tenantId))
     .where('role', '==', 'admin')
     .where('active', '==', true);
 
   return db.runTransaction<ChangeResult>(async (transaction) => {
-    const user = parseDocument(userSchema, requireFound(await transaction.get(ref), 'person'));
-    if (administers(user) && !administers({ ...user, ...fields })) {
+    const user = await requireUser(server, key, transaction);
+    const changed = { ...user, ...fields };
+    await requireLocation(server, tenantId, changed.locationId, transaction);
+    if (changed.email !== user.email) {
+      const standings = await checkAddresses(server, tenantId, [changed.email], transaction);
+      const refusal = refusalIn(standings);
+      if (refusal) return refusal;
+    }
+    if (administers(user) && !administers(changed)) {
       const { size } = await transaction.get(administrators.limit(2));
       if (size < 2) return { status: 'last_admin' };
     }
-    transaction.update(ref, fields);
+    transaction.update(db.doc(paths.user(key)), fields);
     return DONE;
   });
+}
+
+function signOutEverywhere(server: Server, key: UserKey): Promise<void> {
+  return runAll([
+    endSessions(server, key.userId),
+    server.db.recursiveDelete(server.db.collection(paths.devices(key))),
+  ]);
 }
 
 async function changeChatsOf(

@@ -1,37 +1,30 @@
-// A person is an Auth user, whose address is unique across companies, plus a user document.
-import { paths } from '../../../domain/paths';
-import { claimsSchema, userSchema, type User } from '../../../domain/user';
-import { readActiveUser } from '../company';
+// Who has an address. User documents decide that, since people can edit their own Auth user.
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { parseDocument } from '../../../domain/fields';
+import { userSchema, type User } from '../../../domain/user';
 import type { Server } from '../server';
 
-export type NewAccount = Pick<User, 'tenantId' | 'email' | 'displayName' | 'role' | 'locationId'> &
-  Partial<User>;
+/** As many values as Firestore takes in one `in` filter. */
+const ADDRESSES_A_QUERY = 30;
 
-/** Throws `auth/email-already-exists` when any company has the address. */
-export async function createAccount(
-  server: Pick<Server, 'db' | 'auth'>,
-  account: NewAccount,
-): Promise<User> {
-  const { uid } = await server.auth.createUser({ uid: account.id, email: account.email });
-  return completeAccount(server, { ...account, id: uid });
-}
-
-/** Gives an Auth user their claims and their user document. */
-export async function completeAccount(
-  server: Pick<Server, 'db' | 'auth'>,
-  account: NewAccount & { id: string },
-): Promise<User> {
-  const { id, ...fields } = userSchema.parse({ active: true, ...account });
-  const { tenantId, role } = fields;
-  await server.auth.setCustomUserClaims(id, { tenantId, role });
-  await server.db.doc(paths.user({ tenantId, userId: id })).create(fields);
-  return { id, ...fields };
+/** In every company. Inside a transaction, an address that is found free stays free. */
+export async function findUsersByEmail(
+  { db }: Pick<Server, 'db'>,
+  emails: string[],
+  transaction?: Transaction,
+): Promise<User[]> {
+  const users: User[] = [];
+  for (let start = 0; start < emails.length; start += ADDRESSES_A_QUERY) {
+    const some = emails.slice(start, start + ADDRESSES_A_QUERY);
+    const query = db.collectionGroup('users').where('email', 'in', some);
+    const { docs } = await (transaction ? transaction.get(query) : query.get());
+    users.push(...docs.map((doc) => parseDocument(userSchema, doc)));
+  }
+  return users;
 }
 
 export async function findActiveUserByEmail(server: Server, email: string): Promise<User | null> {
-  const { users } = await server.auth.getUsers([{ email }]);
-  const [account] = users;
-  const claims = claimsSchema.safeParse(account?.customClaims).data;
-  if (!account || !claims || account.disabled) return null;
-  return readActiveUser(server, { tenantId: claims.tenantId, userId: account.uid });
+  const [user] = await findUsersByEmail(server, [email]);
+  return user?.active ? user : null;
 }

@@ -19,6 +19,7 @@ import { serverPaths } from '../serverPaths';
 import { forgetUses, tryUse, type RateLimit } from '../throttle';
 import { findActiveUserByEmail } from './accounts';
 import { codeMail } from './codeMail';
+import { syncClaims } from './sessions';
 
 const CODE_LIFETIME_MINUTES = 10;
 const WRONG_TRIES_TO_LOCK = 5;
@@ -81,6 +82,7 @@ export async function verifyCode(
 
   const [token] = await Promise.all([
     server.auth.createCustomToken(user.id),
+    syncClaims(server, user),
     forgetUses(server, CODES_IN_A_ROW, email),
     forgetUses(server, CODES_IN_A_DAY, email),
   ]);

@@ -14,13 +14,13 @@ describe('adding a person', () => {
     expect(await findActiveUserByEmail(server, omar.email)).toMatchObject(omar);
   });
 
-  it('puts the company and role in their claims', async () => {
-    const { ask, server, company } = await anAdministrator();
+  it('gives an address to only one of two companies that ask at once', async () => {
+    const { ask, server } = await anAdministrator();
+    const other = await seedCompany(server);
 
-    await ask({ action: 'addPerson', person: aNewPerson({ role: 'lead' }) });
+    const results = await Promise.all([ask(addOmar), ask(addOmar, other.admin)]);
 
-    const { customClaims } = await server.auth.getUserByEmail(omar.email);
-    expect(customClaims).toEqual({ tenantId: company.tenantId, role: 'lead' });
+    expect(results.map(({ status }) => status).sort()).toEqual(['address_taken', 'done']);
   });
 
   it("refuses another company's address", async () => {
@@ -38,32 +38,6 @@ describe('adding a person', () => {
     await expect(
       ask({ action: 'addPerson', person: aNewPerson({ locationId: 'doha' }) }),
     ).rejects.toMatchObject({ code: 'not-found' });
-  });
-});
-
-describe('an account that a crash left half made', () => {
-  async function afterACrash() {
-    const administrator = await anAdministrator();
-    jest
-      .spyOn(administrator.server.auth, 'setCustomUserClaims')
-      .mockRejectedValueOnce(new Error('Crash'));
-    await expect(administrator.ask(addOmar)).rejects.toThrow('Crash');
-    return administrator;
-  }
-
-  it('is finished by asking again', async () => {
-    const { ask, server } = await afterACrash();
-
-    await ask(addOmar);
-
-    expect(await findActiveUserByEmail(server, omar.email)).toMatchObject(omar);
-  });
-
-  it('cannot be finished by another company', async () => {
-    const { ask, server } = await afterACrash();
-    const other = await seedCompany(server);
-
-    expect(await ask(addOmar, other.admin)).toEqual({ status: 'address_taken' });
   });
 });
 
@@ -90,6 +64,27 @@ describe('importing', () => {
     await ask({ action: 'importPeople', people: [aNewPerson({ email }), omar] });
 
     expect(await findActiveUserByEmail(server, omar.email)).toMatchObject(omar);
+  });
+
+  it("uses none of Auth's quota", async () => {
+    const { ask, server } = await anAdministrator();
+    const before = await server.auth.listUsers();
+
+    await ask({ action: 'importPeople', people: [omar] });
+
+    expect(await server.auth.listUsers()).toEqual(before);
+  });
+
+  it('previews the last of a hundred addresses', async () => {
+    const { ask, company } = await anAdministrator();
+    const others = Array.from({ length: 99 }, (_, n) => `p${n}@dune.example`);
+
+    const standings = await ask({
+      action: 'checkAddresses',
+      emails: [...others, company.sara.email],
+    });
+
+    expect(standings[company.sara.email]).toBe('already_here');
   });
 
   it('changes nothing the second time', async () => {

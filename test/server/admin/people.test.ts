@@ -1,7 +1,9 @@
 import { paths } from '../../../domain/paths';
 import type { User } from '../../../domain/user';
 import { requireCaller } from '../../../functions/src/access';
+import { findActiveUserByEmail } from '../../../functions/src/signIn/accounts';
 import { anAdministrator } from '../../support/administrator';
+import { seedCompany } from '../../support/company';
 
 const update = (user: User, facts: Partial<User>) => ({
   action: 'updatePerson',
@@ -46,7 +48,54 @@ describe('editing a person', () => {
   });
 });
 
+describe('correcting an address', () => {
+  const email = 'sara.khalil@dune.example';
+
+  it('moves sign-in from the old address to the new', async () => {
+    const { ask, server, company } = await anAdministrator();
+
+    await ask(update(company.sara, { email }));
+
+    expect(await findActiveUserByEmail(server, email)).toMatchObject({ id: company.sara.id });
+    expect(await findActiveUserByEmail(server, company.sara.email)).toBeNull();
+  });
+
+  it('signs out whoever used the old one', async () => {
+    const { ask, server, company } = await anAdministrator();
+    const revoke = jest.spyOn(server.auth, 'revokeRefreshTokens');
+
+    await ask(update(company.yousef, { role: 'lead' }));
+    await ask(update(company.sara, { email }));
+
+    expect(revoke.mock.calls).toEqual([[company.sara.id]]);
+  });
+
+  it("refuses a colleague's", async () => {
+    const { ask, company } = await anAdministrator();
+
+    expect(await ask(update(company.sara, { email: company.lead.email }))).toEqual({
+      status: 'already_here',
+    });
+  });
+
+  it("refuses another company's", async () => {
+    const { ask, server, company } = await anAdministrator();
+    const other = await seedCompany(server);
+
+    expect(await ask(update(company.sara, { email: other.admin.email }))).toEqual({
+      status: 'address_taken',
+    });
+  });
+});
+
 describe('deactivating a person', () => {
+  it('works for someone who has no Auth user', async () => {
+    const { ask, server, company } = await anAdministrator();
+    await server.auth.deleteUser(company.sara.id);
+
+    expect(await ask(deactivate(company.sara))).toEqual({ status: 'done' });
+  });
+
   it('refuses the token that they still hold', async () => {
     const { ask, server, company } = await anAdministrator();
 

@@ -74,6 +74,10 @@ export const problem = {
   },
   name_taken: { en: 'This is on the list already.', ar: 'هذا موجود في القائمة.' },
   too_many: { en: 'This list is full.', ar: 'هذه القائمة ممتلئة.' },
+  location_in_use: {
+    en: 'This location has people, chats or a WhatsApp number, so it cannot be deleted.',
+    ar: 'لا يمكن حذف هذا الفرع لأن له موظفين أو محادثات أو رقم واتساب.',
+  },
   number_taken: {
     en: 'This number is connected to another location.',
     ar: 'هذا الرقم مرتبط بفرع آخر.',

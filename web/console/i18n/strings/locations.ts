@@ -7,6 +7,10 @@ export const locations = {
     ar: 'لكل فرع ساعات عمله وورشته وقنواته.',
   },
   add: { en: 'Add location', ar: 'إضافة فرع' },
+  deleteEffect: {
+    en: 'Its hours are deleted with it, and its web chat snippet stops working.',
+    ar: 'تُحذف معه ساعات عمله، وتتوقف محادثة الموقع الخاصة به.',
+  },
   details: { en: 'Details', ar: 'البيانات' },
   name: { en: 'Name', ar: 'الاسم' },
   address: { en: 'Address', ar: 'العنوان' },

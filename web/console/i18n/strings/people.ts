@@ -10,6 +10,10 @@ export const people = {
   search: { en: 'Search by name or email', ar: 'ابحث بالاسم أو البريد' },
   noMatch: { en: 'Nobody matches. Try part of a name.', ar: 'لا توجد نتائج. جرّب جزءاً من الاسم.' },
   name: { en: 'Name', ar: 'الاسم' },
+  addressHint: {
+    en: 'Changing the address signs them out within an hour.',
+    ar: 'عند تغيير البريد يُسجَّل خروج صاحب الحساب خلال ساعة.',
+  },
   role: { en: 'Role', ar: 'الدور' },
   roleHint: {
     en: 'Team leads can also assign chats. Administrators can also use this console.',

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Location } from '../../../../domain/company';
-import { AddButton, EditButton } from '../../components/EntryButtons';
+import { AddButton, DeleteButton, EditButton } from '../../components/EntryButtons';
 import { Facts } from '../../components/Facts';
 import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
@@ -20,7 +20,7 @@ export function LocationsPage(): ReactElement {
   const { t } = useTranslation();
   const { me, locations } = useSetUp();
   const [chosenId, choose] = useState(me.locationId);
-  const location = locations.find(({ id }) => id === chosenId);
+  const location = locations.find(({ id }) => id === chosenId) ?? locations[0];
 
   return (
     <Page
@@ -40,7 +40,7 @@ export function LocationsPage(): ReactElement {
             key={id}
             type="button"
             className="button pill"
-            aria-pressed={id === chosenId}
+            aria-pressed={id === location?.id}
             onClick={() => choose(id)}
           >
             {name}
@@ -69,7 +69,16 @@ function DetailsSection({ location }: { location: Location }): ReactElement {
   return (
     <Section
       title={t('locations.details')}
-      actions={<EditButton name={location.name} opens={<LocationForm existing={location} />} />}
+      actions={
+        <>
+          <EditButton name={location.name} opens={<LocationForm existing={location} />} />
+          <DeleteButton
+            name={location.name}
+            effect={t('locations.deleteEffect')}
+            change={{ action: 'deleteLocation', locationId: location.id }}
+          />
+        </>
+      }
     >
       <Facts
         facts={[

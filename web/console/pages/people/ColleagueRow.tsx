@@ -47,7 +47,7 @@ export function ColleagueRow({ person }: { person: User }): ReactElement {
         </>
       }
     >
-      <EditButton name={name} opens={<PersonForm person={person} />} />
+      <EditButton name={name} opens={<PersonForm existing={person} />} />
       <DialogButton
         look="icon"
         icon={icon}

@@ -18,7 +18,7 @@ import { useConnection } from '../../hooks/useConnection';
 import { COMPANY_DATA } from '../../hooks/useSetUp';
 import { ColleagueRow } from './ColleagueRow';
 import { ImportSheet } from './ImportSheet';
-import { NewPersonForm } from './PersonForm';
+import { PersonForm } from './PersonForm';
 
 const ROWS_AT_A_TIME = 100;
 
@@ -40,7 +40,7 @@ export function PeoplePage(): ReactElement {
             label={t('peopleImport.open')}
             opens={<ImportSheet />}
           />
-          <AddButton look="main" label={t('people.add')} opens={<NewPersonForm />} />
+          <AddButton look="main" label={t('people.add')} opens={<PersonForm />} />
         </>
       }
     >

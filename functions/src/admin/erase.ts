@@ -40,13 +40,18 @@ async function eraseContents(server: Server, chat: ChatKey): Promise<void> {
   await runAll(collections.map((collection) => server.db.recursiveDelete(collection)));
 }
 
-/** Answers false when a message or an outcome has arrived meanwhile, and would be left behind. */
+/** Answers false when something has arrived meanwhile, and would be left behind. */
 function eraseIfEmpty(server: Server, chat: ChatKey): Promise<boolean> {
   const { db } = server;
+  const contents = [
+    db.collection(paths.messages(chat)),
+    db.collection(paths.notes(chat)),
+    db.collection(paths.suggestions(chat)),
+    outcomesOf(server, chat),
+  ];
   return db.runTransaction(async (transaction) => {
-    const messages = await transaction.get(db.collection(paths.messages(chat)).limit(1));
-    const outcomes = await transaction.get(outcomesOf(server, chat).limit(1));
-    if (!messages.empty || !outcomes.empty) return false;
+    const found = await Promise.all(contents.map((query) => transaction.get(query.limit(1))));
+    if (found.some(({ empty }) => !empty)) return false;
     transaction.delete(db.doc(paths.conversation(chat)));
     transaction.delete(db.doc(serverPaths.customer(chat)));
     return true;

@@ -6,6 +6,8 @@ import { HOUR_MS, MINUTE_MS } from '../../../domain/durations';
 import { mediaPath } from '../../../domain/media';
 import type { Message } from '../../../domain/message';
 import { paths } from '../../../domain/paths';
+import { requireLocation } from '../admin/locations';
+import { indexCustomerName } from '../conversations/customer';
 import { storeCustomerMessage, type Incoming } from '../conversations/intake';
 import { readConversation } from '../conversations/store';
 import { stageFile, type MediaFile } from '../media/store';
@@ -18,6 +20,9 @@ import type { Visitor } from './visitors';
 const TEXTS_A_VISITOR: RateLimit = { name: 'web chat messages', uses: 20, windowMs: MINUTE_MS };
 const PHOTOS_A_VISITOR: RateLimit = { name: 'web chat photos', uses: 20, windowMs: HOUR_MS };
 const THREADS_AN_ADDRESS: RateLimit = { name: 'new web chats', uses: 30, windowMs: HOUR_MS };
+
+/** What the app calls a visitor. Search finds them by it, and so can erasing, until they give a name. */
+const UNNAMED_VISITOR = 'Website visitor زائر الموقع';
 
 type Sent = Pick<Message, 'id' | 'language'>;
 
@@ -79,7 +84,10 @@ async function addToThread(
   { chat, location }: Visitor,
   { language, ...content }: Sent & Omit<Incoming['message'], 'sentAt'>,
 ): Promise<'stored' | 'duplicate'> {
-  const { sequence, take } = await reserveSequence(server, transaction, chat);
+  const { sequence, isFirst, take } = await reserveSequence(server, transaction, chat);
+  // The gate may remember a location that has since been deleted.
+  if (isFirst) await requireLocation(server, chat.tenantId, location.id, transaction);
+
   const phone = findPhoneNumber(content.body ?? '', location.country);
   const result = await storeCustomerMessage(server, transaction, {
     chat,
@@ -94,5 +102,6 @@ async function addToThread(
     message: { ...content, sentAt: server.now(), sequence },
   });
   if (result === 'stored') take();
+  if (isFirst) indexCustomerName(server, transaction, chat, UNNAMED_VISITOR);
   return result;
 }

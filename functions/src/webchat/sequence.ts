@@ -13,13 +13,17 @@ export async function reserveSequence(
   server: Store,
   transaction: Transaction,
   chat: ChatKey,
-): Promise<{ sequence: number; take: () => void }> {
+): Promise<{ sequence: number; isFirst: boolean; take: () => void }> {
   const counter = await transaction.get(
     server.db.doc(`${paths.conversation(chat)}/counters/sequence`),
   );
   // Starting from the clock keeps a page that stayed open in step, if its thread was erased.
   const sequence = counter.exists ? Number(counter.get('last')) + 1 : server.now().getTime();
-  return { sequence, take: () => transaction.set(counter.ref, { last: sequence }) };
+  return {
+    sequence,
+    isFirst: !counter.exists,
+    take: () => transaction.set(counter.ref, { last: sequence }),
+  };
 }
 
 /** Reads and then writes, so the caller makes any reads of its own first. */

@@ -1,6 +1,11 @@
 import { adminRequestSchema } from '../../../domain/admin/requests';
 import { paths } from '../../../domain/paths';
-import { anAdministrator, everythingUnder } from '../../support/administrator';
+import {
+  aNewLocation,
+  aNewPerson,
+  anAdministrator,
+  everythingUnder,
+} from '../../support/administrator';
 import { everyRequestAbout } from '../../support/adminRequests';
 import { seedCompany } from '../../support/company';
 

@@ -86,6 +86,18 @@ it('takes along a message that arrives while it runs', async () => {
   expect(await traces()).toEqual([]);
 });
 
+it('takes along a note that is written while it runs', async () => {
+  const { erase, traces, chat, server } = await aCustomerWithAHistory();
+  jest.spyOn(server.db, 'runTransaction').mockImplementationOnce(async (lastStep) => {
+    await server.db.collection(paths.notes(chatKeyOf(chat))).add({ body: 'Nadia called' });
+    return server.db.runTransaction(lastStep);
+  });
+
+  await erase();
+
+  expect(await traces()).toEqual([]);
+});
+
 it('starts a new thread when the customer writes again later', async () => {
   const { erase, writes, company } = await aCustomerWithAHistory();
   await erase();

@@ -13,8 +13,8 @@ export const erase = {
     ar: 'ابحث عن العميل بالاسم أو رقم الهاتف.',
   },
   noMatch: {
-    en: 'No customer matches. Try another spelling, or their number.',
-    ar: 'لا يوجد عميل مطابق. جرّب تهجئة أخرى أو رقم هاتفه.',
+    en: 'No customer matches. Try another spelling or their number, or “visitor” for a web chat without a name.',
+    ar: 'لا يوجد عميل مطابق. جرّب تهجئة أخرى أو رقم هاتفه، أو «زائر» لمحادثات الموقع التي بلا اسم.',
   },
   onlyLatest: {
     en: 'Only those who wrote last are shown. Search by phone number to narrow it down.',

@@ -8,18 +8,13 @@ import { isOpen } from '../../../domain/hours';
 import { isReplyOwed } from '../../../domain/inbox';
 import { outcomeSchema } from '../../../domain/outcome';
 import { paths, type ChatKey } from '../../../domain/paths';
-import {
-  blanksOf,
-  suitsReactivation,
-  templateSchema,
-  templateValueSchema,
-  type Template,
-} from '../../../domain/template';
+import { suitsReactivation, templateSchema, type Template } from '../../../domain/template';
 import { readCustomer } from '../conversations/customer';
 import { addMessage, readConversation, saveChange } from '../conversations/store';
 import { templateContent } from '../conversations/templateContent';
 import { runAll } from '../runAll';
 import type { Server } from '../server';
+import { leadValues } from './leadValues';
 
 /** For each location and language, so that answers reach the team at a pace it can follow. */
 const LEADS_A_RUN = 10;
@@ -114,9 +109,5 @@ async function valuesFor(
     .get();
   const [lead] = docs.map((doc) => parseDocument(outcomeSchema, doc));
   if (lead?.type !== 'lead' || lead.status === 'done') return null;
-
-  const facts = [lead.fields.name, lead.fields.model];
-  return Object.fromEntries(
-    blanksOf(template.body).map((blank, index) => [blank, templateValueSchema.parse(facts[index])]),
-  );
+  return leadValues(template.body, lead.fields);
 }

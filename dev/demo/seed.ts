@@ -1,18 +1,11 @@
 import { addDays, instantAt, localDate } from '../../domain/localTime';
-import type { User } from '../../domain/user';
 import type { Admin } from '../backend/environment';
+import type { DemoTenant } from '../desk/contract';
 import { storeChat } from './chat';
 import { demoChats } from './chats';
 import { storeCompany, type CompanyPlan } from './company';
 import { DUNE_MOTORS } from './duneMotors';
 import { PEARL_AUTO } from './pearlAuto';
-
-export interface DemoTenant {
-  id: string;
-  name: string;
-  users: Pick<User, 'id' | 'email' | 'displayName' | 'role' | 'locationId'>[];
-  locations: Pick<CompanyPlan['locations'][number], 'id' | 'name' | 'timeZone' | 'phoneNumberId'>[];
-}
 
 export async function seedDemo(admin: Admin): Promise<DemoTenant[]> {
   const tenants = await Promise.all([DUNE_MOTORS, PEARL_AUTO].map((plan) => seed(admin, plan)));

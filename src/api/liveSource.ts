@@ -15,9 +15,12 @@ import { reportProblem } from '../reportProblem';
 import type { Backend } from './backend';
 
 interface Observer<Data> {
-  /** `isLive` is false while Firestore is out of touch with the server. */
-  onData: (data: Data, isLive: boolean) => void;
-  /** The listener has stopped for good. */
+  /**
+   * `isLive` is false while Firestore is out of touch with the server. `unreadable` counts the
+   * documents that a list leaves out because this version of the app cannot read them.
+   */
+  onData: (data: Data, isLive: boolean, unreadable: number) => void;
+  /** The listener has stopped for good, or its one document cannot be read. */
   onError: (error: Error) => void;
 }
 
@@ -34,7 +37,7 @@ export interface LiveSource<Data> {
 
 const WITH_METADATA = { includeMetadataChanges: true };
 
-/** A document that this version cannot read counts as missing, so it does not hide the others. */
+/** Null for a document that is missing, or that this version cannot read. */
 function read<Item>(schema: z.ZodType<Item>, snapshot: DocumentSnapshot): Item | null {
   if (!snapshot.exists()) return null;
   try {
@@ -71,7 +74,7 @@ export function querySource<Item>(
             .map(({ id }) => itemsById.get(id) ?? null)
             .filter((item) => item !== null);
         }
-        onData(items, !snapshot.metadata.fromCache);
+        onData(items, !snapshot.metadata.fromCache, snapshot.size - items.length);
       },
       onError,
     );
@@ -98,7 +101,9 @@ export function documentSource<Item>(
       (snapshot) => {
         // Offline, "missing" means only that Firestore has not seen it.
         if (snapshot.metadata.fromCache && !snapshot.exists()) return;
-        onData(read(schema, snapshot), !snapshot.metadata.fromCache);
+        const item = read(schema, snapshot);
+        if (item === null && snapshot.exists()) onError(new Error(`${path} cannot be read.`));
+        else onData(item, !snapshot.metadata.fromCache, 0);
       },
       onError,
     );

@@ -26,7 +26,8 @@ export function useInbox(filter: InboxFilter): Inbox {
   });
 
   function loadMore(): void {
-    if (chats.data?.length === mostChats) setMostChats(mostChats + PAGE_SIZE);
+    const fetched = (chats.data?.length ?? 0) + chats.unreadable;
+    if (fetched === mostChats) setMostChats(mostChats + PAGE_SIZE);
   }
 
   return { ...chats, isLoadingMore: mostChats > PAGE_SIZE && !chats.isLive, loadMore };

@@ -18,18 +18,18 @@ export interface Live<Data> {
   data: Data | undefined;
   /** The data is the server's current word on this very source. */
   isLive: boolean;
+  /** How many documents the list leaves out because they cannot be read. */
+  unreadable: number;
   /** Why the listener stopped, if it did. */
   error: Error | null;
   /** Restarts a stopped listener. Resolves to whether the server answered. */
   refresh: () => Promise<boolean>;
 }
 
-interface Shown<Data> {
+interface Shown<Data> extends Pick<Live<Data>, 'data' | 'unreadable' | 'error'> {
   subject: string | undefined;
-  data: Data | undefined;
   /** The key of the source that is live, if one is. */
   liveKey: string | null;
-  error: Error | null;
 }
 
 /** The source may be built anew on each render: only a new key restarts the listener. */
@@ -40,7 +40,7 @@ export function useLive<Data>(source: LiveSource<Data> | null, saving?: Saving<D
 
   function fromSavedCopy(): Shown<Data> {
     const data = source && saving ? cache.read(saving.saveAs, source) : undefined;
-    return { subject, data, liveKey: null, error: null };
+    return { subject, data, unreadable: 0, liveKey: null, error: null };
   }
 
   const [stored, setShown] = useState(fromSavedCopy);
@@ -50,8 +50,8 @@ export function useLive<Data>(source: LiveSource<Data> | null, saving?: Saving<D
 
   const startWatching = useEffectEvent(() =>
     source?.watch({
-      onData(data, isLive) {
-        setShown({ subject, data, liveKey: isLive ? source.key : null, error: null });
+      onData(data, isLive, unreadable) {
+        setShown({ subject, data, unreadable, liveKey: isLive ? source.key : null, error: null });
         if (saving && isLive)
           cache.saveCopy(saving.saveAs, saving.trim?.(data) ?? data, saving.pinned);
       },
@@ -73,5 +73,6 @@ export function useLive<Data>(source: LiveSource<Data> | null, saving?: Saving<D
     }
   }
 
-  return { data: shown.data, isLive: shown.liveKey === sourceKey, error: shown.error, refresh };
+  const { data, unreadable, liveKey, error } = shown;
+  return { data, isLive: liveKey === sourceKey, unreadable, error, refresh };
 }

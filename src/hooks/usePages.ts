@@ -6,33 +6,44 @@ import { THREAD_PAGE_SIZE, type PageSource } from '../api/thread';
 import { reportProblem } from '../reportProblem';
 import { useLive, type Live } from './useLive';
 
+interface Page<Item> {
+  items: Item[];
+  /** How many documents were left out because they cannot be read. */
+  unreadable: number;
+}
+
 /** Each older page, under the id of the item that it follows. Null while it loads. */
-type OlderPages<Item> = Record<string, Item[] | null | undefined>;
+type OlderPages<Item> = Record<string, Page<Item> | null | undefined>;
 
 export type OlderState = 'none' | 'more' | 'loading';
 
-interface Joined<Item> {
-  items: Item[];
+interface Joined<Item> extends Page<Item> {
   older: OlderState;
 }
 
 interface Pages<Item> extends Pick<Live<Item[]>, 'error' | 'refresh'> {
   /** Newest first. Undefined until there is a saved copy or an answer. */
   items: Item[] | undefined;
+  unreadable: number;
   older: OlderState;
   loadOlder: () => void;
 }
 
 function join<Item extends { id: string }>(
-  page: Item[],
+  page: Page<Item>,
   olderPages: OlderPages<Item>,
 ): Joined<Item> {
-  const last = page.at(-1);
-  if (!last || page.length < THREAD_PAGE_SIZE) return { items: page, older: 'none' };
+  const last = page.items.at(-1);
+  const isFull = page.items.length + page.unreadable >= THREAD_PAGE_SIZE;
+  if (!last || !isFull) return { ...page, older: 'none' };
   const next = olderPages[last.id];
-  if (!next) return { items: page, older: next === null ? 'loading' : 'more' };
+  if (!next) return { ...page, older: next === null ? 'loading' : 'more' };
   const rest = join(next, olderPages);
-  return { items: [...page, ...rest.items], older: rest.older };
+  return {
+    items: [...page.items, ...rest.items],
+    unreadable: page.unreadable + rest.unreadable,
+    older: rest.older,
+  };
 }
 
 /** The latest page is saved on the phone under `saveAs`. */
@@ -40,7 +51,7 @@ export function usePages<Item extends { id: string }>(
   pageSource: PageSource<Item>,
   saveAs: string,
 ): Pages<Item> {
-  const { data, error, refresh } = useLive(pageSource(null), {
+  const { data, unreadable, error, refresh } = useLive(pageSource(null), {
     saveAs,
     trim: (items) => items.slice(0, THREAD_PAGE_SIZE),
   });
@@ -48,16 +59,19 @@ export function usePages<Item extends { id: string }>(
   const [listeners] = useState(() => new Set<() => void>());
   useEffect(() => () => listeners.forEach((stop) => stop()), [listeners]);
 
-  const joined = useMemo(() => data && join(data, olderPages), [data, olderPages]);
+  const joined = useMemo(
+    () => data && join({ items: data, unreadable }, olderPages),
+    [data, unreadable, olderPages],
+  );
 
   function loadOlder(): void {
     const oldest = joined?.items.at(-1);
     if (!oldest || joined?.older !== 'more') return;
-    const setPage = (page: Item[] | null | undefined): void =>
+    const setPage = (page: Page<Item> | null | undefined): void =>
       setOlderPages((pages) => ({ ...pages, [oldest.id]: page }));
     setPage(null);
     const stop = pageSource(oldest).watch({
-      onData: setPage,
+      onData: (items, _isLive, leftOut) => setPage({ items, unreadable: leftOut }),
       onError(problem) {
         reportProblem('loading an older page', problem);
         setPage(undefined);
@@ -66,5 +80,12 @@ export function usePages<Item extends { id: string }>(
     listeners.add(stop);
   }
 
-  return { items: joined?.items, older: joined?.older ?? 'none', loadOlder, error, refresh };
+  return {
+    items: joined?.items,
+    unreadable: joined?.unreadable ?? 0,
+    older: joined?.older ?? 'none',
+    loadOlder,
+    error,
+    refresh,
+  };
 }

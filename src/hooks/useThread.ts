@@ -22,6 +22,8 @@ export interface Thread {
   rows: Row[] | undefined;
   /** Zero when nothing is queued. */
   lastQueuedMs: number;
+  /** It holds something that this version of the app cannot show. */
+  hasUnreadable: boolean;
   hasFailed: boolean;
   retry: () => void;
   older: OlderState;
@@ -62,6 +64,7 @@ export function useThread(conversationId: string): Thread {
   return {
     rows: messages.items || queued.length > 0 ? rows : undefined,
     lastQueuedMs: queued.at(-1)?.queuedAt.getTime() ?? 0,
+    hasUnreadable: lists.some(({ unreadable }) => unreadable > 0),
     hasFailed: failed.length > 0,
     retry: () => failed.forEach(({ refresh }) => void refresh()),
     older: lists.find(({ older }) => older !== 'none')?.older ?? 'none',

@@ -23,7 +23,10 @@ interface Figures {
   pace: UserPace;
 }
 
-export function useToday(location: Location, now: Date): Omit<Live<Figures>, 'isLive'> {
+export function useToday(
+  location: Location,
+  now: Date,
+): Pick<Live<Figures>, 'data' | 'error' | 'refresh'> {
   const session = useSession();
   const { backend, cache } = session;
   const date = localDate(now, location.timeZone);

@@ -13,6 +13,7 @@ import { MissingPage } from '../components/MissingPage';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { Screen } from '../components/Screen';
 import { TakeOverBar } from '../components/TakeOverBar';
+import { UnreadableNote } from '../components/UnreadableNote';
 import { useConversation } from '../hooks/useConversation';
 import { useTakeOver } from '../hooks/useTakeOver';
 import { useThread, type Thread } from '../hooks/useThread';
@@ -32,7 +33,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
   const { stop: stopVoiceNote } = useVoiceStore().getState();
   useEffect(() => stopVoiceNote, [stopVoiceNote]);
 
-  if (!conversation.data) {
+  if (!conversation.data || conversation.error) {
     return (
       <MissingPage
         title={t('conversation.title')}
@@ -59,6 +60,7 @@ function OpenConversation({
         <ConversationBar conversation={conversation} />
         <OfflineBanner />
         <ConversationNotices conversation={conversation} />
+        {thread.hasUnreadable && <UnreadableNote of="thread" />}
         {thread.rows && !thread.hasFailed ? (
           <ThreadView
             conversationId={conversation.id}

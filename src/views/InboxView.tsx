@@ -7,6 +7,7 @@ import type { InboxFilter } from '../api/inbox';
 import { AwaitingData } from '../components/AwaitingData';
 import { ChatList } from '../components/ChatList';
 import { EmptyState } from '../components/PageState';
+import { UnreadableNote } from '../components/UnreadableNote';
 import { useInbox } from '../hooks/useInbox';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 
@@ -23,19 +24,20 @@ export function InboxView({ filter, onShowAll }: Props): ReactElement {
   const chats = inbox.error ? [] : (inbox.data ?? []);
   const failure = { hasFailed: inbox.error !== null, onRetry: () => void inbox.refresh() };
 
+  // Only the server can say that nobody is waiting: a saved copy cannot.
+  const whyEmpty = inbox.isLive ? (
+    <NoChats filter={filter} onShowAll={onShowAll} />
+  ) : (
+    <AwaitingData {...failure} offlineMessage={t('inbox.notSaved')} />
+  );
+
   return (
     <ChatList
       data={chats}
       refreshControl={<RefreshControl {...pullToRefresh} />}
       onEndReached={inbox.loadMore}
-      // Only the server can say that nobody is waiting: a saved copy cannot.
-      ListEmptyComponent={
-        inbox.isLive ? (
-          <NoChats filter={filter} onShowAll={onShowAll} />
-        ) : (
-          <AwaitingData {...failure} offlineMessage={t('inbox.notSaved')} />
-        )
-      }
+      ListHeaderComponent={inbox.unreadable > 0 ? <UnreadableNote of="inbox" /> : null}
+      ListEmptyComponent={inbox.unreadable > 0 ? null : whyEmpty}
       ListFooterComponent={
         inbox.isLoadingMore && chats.length > 0 ? (
           <AwaitingData {...failure} offlineMessage={t('inbox.moreNotSaved')} />

@@ -4,7 +4,7 @@ import { inbox } from '../../../src/i18n/strings/inbox';
 import { search } from '../../../src/i18n/strings/search';
 import { today } from '../../../src/i18n/strings/today';
 import type { Scene, Stage } from '../scene';
-import { storeCrowdedShowroom, storeQuietShowroom } from './showrooms';
+import { storeCrowdedShowroom, storeQuietShowroom, storeUnreadableShowroom } from './showrooms';
 
 async function openInbox({ tap, see }: Stage): Promise<void> {
   await tap(inbox.title);
@@ -26,6 +26,14 @@ async function searchFor({ page, language, tap }: Stage, text: string): Promise<
   await page.getByLabel(search.field[language]).fill(text);
 }
 
+/** The app's listeners ask for a collection that does not exist, which the rules refuse. */
+async function startWithout({ page, signInAs }: Stage, collection: string): Promise<void> {
+  await page.route('**/Listen/channel*', (route) =>
+    route.continue({ postData: route.request().postData()?.replaceAll(collection, 'missing') }),
+  );
+  await signInAs((await storeQuietShowroom()).id);
+}
+
 const todayScenes: Scene[] = [
   { name: 'today', arrange: ({ see }) => see(today.pace.title) },
   { name: 'today-lead', as: 'khalid', arrange: ({ see }) => see(today.customersNow) },
@@ -35,6 +43,14 @@ const todayScenes: Scene[] = [
     async arrange(stage) {
       await stage.signInAs((await storeQuietShowroom()).id);
       await stage.see(today.empty);
+    },
+  },
+  {
+    name: 'today-failed',
+    as: null,
+    async arrange(stage) {
+      await startWithout(stage, 'dailyStats');
+      await stage.see(common.tryAgain);
     },
   },
   {
@@ -76,6 +92,24 @@ const inboxScenes: Scene[] = [
       await stage.signInAs((await storeQuietShowroom()).id);
       await stage.tap(inbox.title);
       await stage.see(inbox.empty.all);
+    },
+  },
+  {
+    name: 'inbox-failed',
+    as: null,
+    async arrange(stage) {
+      await startWithout(stage, 'conversations');
+      await stage.tap(inbox.title);
+      await stage.see(common.tryAgain);
+    },
+  },
+  {
+    name: 'inbox-unreadable',
+    as: null,
+    async arrange(stage) {
+      await stage.signInAs((await storeUnreadableShowroom()).id);
+      await openInbox(stage);
+      await stage.see(inbox.unreadable);
     },
   },
   {

@@ -14,6 +14,10 @@ export const common = {
     en: 'This needs a connection. Try again when you are back online.',
     ar: 'هذا الإجراء يحتاج إلى اتصال. حاول مجدداً عند عودته.',
   },
+  needsUpdate: {
+    en: 'Update Miftah, or tell your administrator.',
+    ar: 'حدّث تطبيق مفتاح أو أبلغ مسؤول الشركة.',
+  },
   loadFailed: {
     en: 'This could not be loaded. Check your connection.',
     ar: 'تعذّر التحميل. تحقق من اتصالك.',

@@ -24,6 +24,7 @@ export const inbox = {
     owed: { en: 'No reply is owed.', ar: 'لا توجد ردود مستحقة.' },
     label: { en: 'No chats here have this label.', ar: 'لا توجد هنا محادثات بهذا التصنيف.' },
   },
+  unreadable: { en: 'Some chats cannot be shown', ar: 'تعذّر عرض بعض المحادثات' },
   showAll: { en: 'Show all chats', ar: 'عرض كل المحادثات' },
   notSaved: {
     en: 'No chats are saved in this list. It will update when you are back online.',
@@ -47,7 +48,7 @@ export const inbox = {
     urgent: { en: 'Urgent priority', ar: 'أولوية عاجلة' },
   },
   waitingFor: { en: 'waiting {{duration}}', ar: 'تنتظر منذ {{duration}}' },
-  holderAway: { en: '{{name}} is Away', ar: 'حالة {{name}}: غير متاح' },
+  holderAway: { en: '{{name}} is Away', ar: 'حالة {{name}}: غائب' },
   state: {
     needsPerson: { en: 'Needs a person', ar: 'تحتاج موظفاً' },
     needsYou: { en: 'Needs you', ar: 'بانتظارك' },

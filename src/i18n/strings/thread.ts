@@ -2,6 +2,7 @@ import type { Strings } from '../../../domain/strings/catalogue';
 
 export const thread = {
   older: { en: 'Show earlier messages', ar: 'عرض الرسائل الأقدم' },
+  unreadable: { en: 'Some messages cannot be shown', ar: 'تعذّر عرض بعض الرسائل' },
   toLatest: { en: 'Go to the latest message', ar: 'الانتقال إلى آخر رسالة' },
   copy: { en: 'Copy', ar: 'نسخ' },
   copied: { en: 'Copied', ar: 'تم النسخ' },

@@ -2,8 +2,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnsentCount } from '../hooks/useOutbox';
 import { useSignOut } from '../hooks/useSignOut';
-import { useUnsentCount } from '../hooks/useUnsentCount';
+import { useServerInReach } from '../hooks/useWorkplace';
 import { ConfirmSheet } from './ConfirmSheet';
 import { SheetRow } from './SheetRow';
 
@@ -12,7 +13,11 @@ export function SignOutRow(): ReactElement {
   const unsentCount = useUnsentCount();
   const { signOut, isSigningOut } = useSignOut();
   const [isAsking, setAsking] = useState(false);
+  const isServerInReach = useServerInReach();
   const wouldLoseMessages = unsentCount > 0;
+  const warning = wouldLoseMessages
+    ? t('settings.unsent', { count: unsentCount })
+    : t('settings.signOutMessage');
   return (
     <>
       <SheetRow
@@ -24,11 +29,7 @@ export function SignOutRow(): ReactElement {
       <ConfirmSheet
         visible={isAsking}
         title={t('settings.signOutTitle')}
-        message={
-          wouldLoseMessages
-            ? t('settings.unsent', { count: unsentCount })
-            : t('settings.signOutMessage')
-        }
+        message={isServerInReach ? warning : `${warning}\n\n${t('settings.signOutOffline')}`}
         confirmLabel={t(wouldLoseMessages ? 'settings.signOutAnyway' : 'settings.signOut')}
         destructive={wouldLoseMessages}
         busy={isSigningOut}

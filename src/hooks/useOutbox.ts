@@ -79,6 +79,11 @@ export function useHasFailedEntry(conversationId: string): boolean {
   );
 }
 
+/** How many messages signing out would lose. */
+export function useUnsentCount(): number {
+  return useStore(useOutbox().outbox, ({ entries }) => entries.length);
+}
+
 /** From 0 to 1, or null while that photo is not being uploaded. */
 export function useUploadProgress(entryId: string): number | null {
   return useStore(useOutbox().outbox, ({ progress }) => progress[entryId] ?? null);

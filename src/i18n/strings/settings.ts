@@ -29,6 +29,10 @@ export const settings = {
     en: 'Saved chats and drafts are removed from this phone, and notifications stop.',
     ar: 'ستُحذف المحادثات المحفوظة والمسودات من هذا الهاتف، وتتوقف الإشعارات.',
   },
+  signOutOffline: {
+    en: 'You are offline. To be sure that notifications stop, open Miftah once with a connection.',
+    ar: 'لا يوجد اتصال. لضمان توقف الإشعارات، افتح مفتاح مرة واحدة بعد عودته.',
+  },
   unsent: {
     en: {
       one: '{{count}} message has not been sent. If you sign out now, it is lost.',

@@ -42,6 +42,8 @@ export function appConfig(assets: string): ExpoConfig {
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
       // Saved chats must not travel to another phone in a backup.
       allowBackup: false,
+      // Expo's template asks to draw over other apps, which Miftah never does.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       adaptiveIcon: {
         foregroundImage: `${assets}/key.png`,
         monochromeImage: `${assets}/key.png`,

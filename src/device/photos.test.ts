@@ -1,4 +1,5 @@
 // Our side of the photo libraries. Their native code runs only on a phone, so it is mocked here.
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -16,6 +17,8 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   getPendingResultAsync: jest.fn(),
 }));
+
+jest.mock('../api/backend', () => ({ authorizationHeader: async () => ({}) }));
 
 const photos = createPhotoServices({ backend: {}, webUrl: '' });
 const picker = jest.mocked(ImagePicker);
@@ -77,4 +80,36 @@ it('recovers the photo that Android kept for the ended app', async () => {
   picker.getPendingResultAsync.mockResolvedValue({ canceled: false, assets: [picture] });
 
   expect(await photos.recoverPick()).toEqual(picture);
+});
+
+describe('an upload', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  /** Resolves to the options of an upload that never ends. */
+  function startUpload() {
+    return new Promise((started) => {
+      const upload = (_url, options) => new Promise(() => started(options));
+      jest.mocked(File).mockImplementationOnce(() => ({ size: 900_000, upload }));
+      void photos.mediaStore.upload({ uri: 'car.jpg', path: '/media/car' }, jest.fn());
+    });
+  }
+
+  it('is given up after a minute without progress', async () => {
+    const { signal } = await startUpload();
+
+    jest.advanceTimersByTime(60_000);
+
+    expect(signal.aborted).toBe(true);
+  });
+
+  it('goes on for as long as it makes progress', async () => {
+    const { signal, onProgress } = await startUpload();
+
+    jest.advanceTimersByTime(50_000);
+    onProgress({ bytesSent: 1000 });
+    jest.advanceTimersByTime(50_000);
+
+    expect(signal.aborted).toBe(false);
+  });
 });

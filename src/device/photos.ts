@@ -1,5 +1,5 @@
 // Picking, shrinking, keeping and uploading photos, on the phone's own libraries.
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, Paths, type UploadProgress } from 'expo-file-system';
 import {
   ImageManipulator,
   SaveFormat,
@@ -8,6 +8,7 @@ import {
 } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
+import { MINUTE_MS } from '../../domain/durations';
 import { PHOTO_LONG_EDGE_PX } from '../../domain/limits';
 import type { UserKey } from '../../domain/paths';
 import { createMediaStore, type FileUpload, type UploadAnswer } from '../api/mediaStore';
@@ -16,6 +17,8 @@ import type { Bitmap, PhotoFolder, PhotoServices, PickResult } from '../services
 
 /** A 200-megapixel photo would not fit in memory. Half of one this size still fills the long edge. */
 const DECODED_EDGE_PX = 2 * PHOTO_LONG_EDGE_PX;
+
+const UPLOAD_STALL_MS = MINUTE_MS;
 
 function pictureIn({ assets }: ImagePicker.ImagePickerResult): PickResult {
   const [asset] = assets ?? [];
@@ -90,14 +93,23 @@ function folderOf({ tenantId, userId }: UserKey): PhotoFolder {
   };
 }
 
+/** iOS would wait days for a stalled upload, and the chat's later replies would wait behind it. */
 function putFile({ uri, url, headers, onProgress }: FileUpload): Promise<UploadAnswer> {
   const file = new File(uri);
   const { size } = file;
-  return file.upload(url, {
-    httpMethod: 'PUT',
-    headers,
-    onProgress: ({ bytesSent }) => onProgress(bytesSent / size),
-  });
+  const upload = new AbortController();
+  const abort = (): void => upload.abort();
+  let stallTimer = setTimeout(abort, UPLOAD_STALL_MS);
+
+  function report({ bytesSent }: UploadProgress): void {
+    clearTimeout(stallTimer);
+    stallTimer = setTimeout(abort, UPLOAD_STALL_MS);
+    onProgress(bytesSent / size);
+  }
+
+  return file
+    .upload(url, { httpMethod: 'PUT', headers, signal: upload.signal, onProgress: report })
+    .finally(() => clearTimeout(stallTimer));
 }
 
 export function createPhotoServices(server: Server): PhotoServices {

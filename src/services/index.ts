@@ -18,7 +18,7 @@ export interface Server {
 
 export interface Network {
   isOnline: () => boolean;
-  /** Returns the function that stops listening. */
+  /** The network came, went, or gave way to another. Returns the function that stops listening. */
   onChange: (listener: () => void) => () => void;
 }
 

@@ -10,6 +10,7 @@ import { createPreviewServices } from './services';
 
 const INPUTS_AS_ON_A_PHONE = `
   textarea { field-sizing: content }
+  input { line-height: 1.9 !important }
   input, textarea { outline: none }
   div:has(+ input[role=switch]) { background: white !important }`;
 

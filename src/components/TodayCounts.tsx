@@ -34,6 +34,7 @@ export function TodayCounts({ stats }: { stats: DailyStats }): ReactElement {
               <AppText
                 variant={figure.length > MOST_LARGE_DIGITS ? 'title' : 'figure'}
                 numberOfLines={1}
+                language="en"
                 adjustsFontSizeToFit
                 style={styles.figure}
               >

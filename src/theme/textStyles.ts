@@ -23,17 +23,19 @@ const families = {
 
 export type TextWeight = keyof typeof families;
 
-/** Arabic letters reach higher and lower, so their lines are taller. */
+/** The dots of a final ي hang half an em below the baseline, and a shorter line cuts them off. */
+const ARABIC_LINE_EMS = 1.75;
+
 const variants = {
-  brand: { size: 48, weight: 'bold', line: { en: 56, ar: 76 } },
-  figure: { size: 36, weight: 'bold', line: { en: 44, ar: 48 } },
-  title: { size: 28, weight: 'bold', line: { en: 36, ar: 44 } },
-  sheetTitle: { size: 24, weight: 'bold', line: { en: 30, ar: 38 } },
-  body: { size: 16, weight: 'regular', line: { en: 24, ar: 26 } },
-  rowTitle: { size: 16, weight: 'medium', line: { en: 22, ar: 26 } },
-  label: { size: 14, weight: 'regular', line: { en: 20, ar: 22 } },
-  preview: { size: 13, weight: 'regular', line: { en: 18, ar: 21 } },
-  caption: { size: 11, weight: 'regular', line: { en: 16, ar: 18 } },
+  brand: { size: 48, weight: 'bold', latinLine: 56 },
+  figure: { size: 36, weight: 'bold', latinLine: 44 },
+  title: { size: 28, weight: 'bold', latinLine: 36 },
+  sheetTitle: { size: 24, weight: 'bold', latinLine: 30 },
+  body: { size: 16, weight: 'regular', latinLine: 24 },
+  rowTitle: { size: 16, weight: 'medium', latinLine: 22 },
+  label: { size: 14, weight: 'regular', latinLine: 20 },
+  preview: { size: 13, weight: 'regular', latinLine: 18 },
+  caption: { size: 11, weight: 'regular', latinLine: 16 },
 } as const;
 
 export type TextVariant = keyof typeof variants;
@@ -43,8 +45,9 @@ export function textStyle(
   language: Language,
   weight: TextWeight = variants[variant].weight,
 ): Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight'> {
-  const { size, line } = variants[variant];
-  return { fontFamily: families[weight], fontSize: size, lineHeight: line[language] };
+  const { size, latinLine } = variants[variant];
+  const lineHeight = language === 'ar' ? Math.ceil(size * ARABIC_LINE_EMS) : latinLine;
+  return { fontFamily: families[weight], fontSize: size, lineHeight };
 }
 
 /**

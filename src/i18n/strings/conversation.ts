@@ -15,7 +15,7 @@ export const conversation = {
     en: 'Not handed back, because a message of yours has not gone out.',
     ar: 'لم تتم الإعادة لأن إحدى رسائلك لم تُرسل بعد.',
   },
-  alreadyTaken: { en: 'Already taken by {{name}}', ar: 'سبق استلامها من {{name}}' },
+  alreadyTaken: { en: 'Already taken by {{name}}', ar: 'المحادثة مع {{name}} بالفعل' },
 
   replyOwed: { en: 'Reply owed', ar: 'رد مستحق' },
   replyOwedSince: {
@@ -26,7 +26,7 @@ export const conversation = {
   dismissTitle: { en: 'Dismiss the owed reply?', ar: 'تجاهل الرد المستحق؟' },
   dismissMessage: {
     en: 'The chat leaves the whole team’s inbox, and the customer gets no answer.',
-    ar: 'ستختفي المحادثة من الوارد لدى الفريق كله، ولن يصل العميل أي رد.',
+    ar: 'ستختفي المحادثة من الوارد لدى الفريق كله، ولن يصل إلى العميل أي رد.',
   },
   fromAdvert: { en: 'Advert', ar: 'إعلان' },
 

@@ -2,7 +2,7 @@ import type { Strings } from '../../../domain/strings/catalogue';
 
 export const today = {
   title: { en: 'Today', ar: 'اليوم' },
-  empty: { en: 'Nothing yet today.', ar: 'لا شيء حتى الآن اليوم.' },
+  empty: { en: 'Nothing yet today.', ar: 'لا نشاط اليوم حتى الآن.' },
   notSaved: {
     en: 'Today’s figures will load when you are back online.',
     ar: 'ستظهر أرقام اليوم عند عودة الاتصال.',

@@ -15,6 +15,7 @@ import { ChatTime } from './ChatRowTime';
 import { Dot } from './Dot';
 import { Icon } from './Icon';
 import { PersonText } from './PersonText';
+import { PRIORITY_FLAGS } from './subjectIcons';
 
 interface Props {
   conversation: Conversation;
@@ -25,12 +26,6 @@ interface Props {
 const CHANNEL_ICONS = {
   whatsapp: 'logo-whatsapp',
   webchat: 'chatbubble-ellipses-outline',
-} as const;
-
-/** The shapes differ too, for those who cannot tell the two colours apart. */
-const PRIORITY_FLAGS = {
-  high: { name: 'flag-outline', tone: 'accent' },
-  urgent: { name: 'flag', tone: 'danger' },
 } as const;
 
 export const ChatRow = memo(function ChatRow({

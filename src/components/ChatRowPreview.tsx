@@ -8,28 +8,19 @@ import type { Conversation, Preview } from '../../domain/conversation';
 import { firstNameOf } from '../../domain/firstName';
 import { useSession } from '../hooks/useSession';
 import { useCompany } from '../hooks/useWorkplace';
+import { wordPreview } from '../i18n/previewWording';
 import { useLanguage } from '../i18n/useLanguage';
 import { space } from '../theme/metrics';
 import type { Tone } from '../theme/palette';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { PersonText } from './PersonText';
+import { KIND_ICONS } from './subjectIcons';
 
 interface Props {
   conversation: Conversation;
   tone: Tone;
 }
-
-const KIND_ICONS: Record<Exclude<Preview['kind'], 'text'>, IconName> = {
-  image: 'image-outline',
-  sticker: 'happy-outline',
-  audio: 'mic-outline',
-  video: 'videocam-outline',
-  document: 'document-text-outline',
-  place: 'location-outline',
-  unsupported: 'help-circle-outline',
-  deleted: 'ban-outline',
-};
 
 export function ChatRowPreview({ conversation, tone }: Props): ReactElement | null {
   const { t } = useTranslation();
@@ -47,7 +38,7 @@ export function ChatRowPreview({ conversation, tone }: Props): ReactElement | nu
     return t('inbox.author.team');
   }
 
-  const { kind, text } = preview;
+  const { kind } = preview;
   const author = authorOf(preview);
   const look = { variant: 'preview', tone, align: 'start', numberOfLines: 1 } as const;
   return (
@@ -59,7 +50,7 @@ export function ChatRowPreview({ conversation, tone }: Props): ReactElement | nu
       )}
       {kind !== 'text' && <Icon name={KIND_ICONS[kind]} size={15} tone={tone} />}
       <PersonText {...look} language={conversation.language} style={styles.words}>
-        {kind === 'text' || text !== '' ? text : t(`inbox.kind.${kind}`)}
+        {wordPreview(preview, t)}
       </PersonText>
     </View>
   );

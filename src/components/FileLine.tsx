@@ -4,20 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_MEDIA_BYTES } from '../../domain/limits';
-import type { Attachment } from '../../domain/message';
 import { useOpener } from '../hooks/useOpener';
 import { useServices } from '../services';
 import type { CustomerFile } from '../services/attachments';
 import { AttachmentLine } from './AttachmentLine';
-import type { IconName } from './Icon';
-
-const ICONS: Record<Attachment['kind'], IconName> = {
-  image: 'image-outline',
-  sticker: 'happy-outline',
-  audio: 'mic-outline',
-  video: 'videocam-outline',
-  document: 'document-text-outline',
-};
+import { KIND_ICONS } from './subjectIcons';
 
 function wordSize(bytes: number, t: TFunction): string {
   const kilobytes = Math.ceil(bytes / 1024);
@@ -30,7 +21,7 @@ export function FileLine(file: CustomerFile): ReactElement {
   const { attachments } = useServices();
   const { open, isOpening } = useOpener(() => attachments.openFile(file));
   const { kind, state, fileName, bytes } = file.attachment;
-  const named = { icon: ICONS[kind], title: fileName || t(`inbox.kind.${kind}`) };
+  const named = { icon: KIND_ICONS[kind], title: fileName || t(`inbox.kind.${kind}`) };
 
   if (state === 'ready') {
     return (

@@ -9,22 +9,16 @@ import { outcomeDetailsSchema } from '../../domain/outcome';
 import { useConversationAction } from '../hooks/useConversationAction';
 import { useCompany } from '../hooks/useWorkplace';
 import type { Navigation } from '../navigation/routes';
-import type { Tone } from '../theme/palette';
 import { Dot } from './Dot';
 import { Icon } from './Icon';
-import { OUTCOME_ICONS } from './OutcomeCard';
 import { SheetRow } from './SheetRow';
+import { OUTCOME_ICONS, PRIORITY_FLAGS } from './subjectIcons';
 
 interface Props {
   conversation: Conversation;
   onDone: () => void;
 }
 
-const PRIORITY_TONES: Record<Priority, Tone> = {
-  normal: 'faint',
-  high: 'accent',
-  urgent: 'danger',
-};
 const OUTCOME_TYPES = outcomeDetailsSchema.options.map(({ shape }) => shape.type.value);
 
 export function LabelChoices({ conversation }: Pick<Props, 'conversation'>): ReactElement[] {
@@ -67,13 +61,7 @@ export function PriorityChoices({ conversation, onDone }: Props): ReactElement[]
     <SheetRow
       key={priority}
       label={t(`common.priority.${priority}`)}
-      leading={
-        <Icon
-          name={priority === 'normal' ? 'flag-outline' : 'flag'}
-          size={24}
-          tone={PRIORITY_TONES[priority]}
-        />
-      }
+      leading={<Icon {...PRIORITY_FLAGS[priority]} size={24} />}
       selected={priority === conversation.priority}
       disabled={isPending}
       onPress={() => void choose(priority)}

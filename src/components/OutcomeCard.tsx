@@ -13,13 +13,8 @@ import { space } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Chip } from './Chip';
-import { Icon, type IconName } from './Icon';
-
-export const OUTCOME_ICONS: Record<Outcome['type'], IconName> = {
-  lead: 'person-add-outline',
-  appointment: 'calendar-outline',
-  valuation: 'car-outline',
-};
+import { Icon } from './Icon';
+import { OUTCOME_ICONS } from './subjectIcons';
 
 export function OutcomeCard({ outcome }: { outcome: Outcome }): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Preview } from '../../domain/conversation';
 import { previewOf } from '../../domain/inbox';
 import type { Message } from '../../domain/message';
+import { wordPreview } from '../i18n/previewWording';
 import { space } from '../theme/metrics';
 import { usePalette } from '../theme/usePalette';
 import { PersonText } from './PersonText';
@@ -19,14 +19,10 @@ export function Quote({ message }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
 
-  function wordsOf({ kind, text }: Preview): string {
-    return kind === 'text' || text !== '' ? text : t(`inbox.kind.${kind}`);
-  }
-
   return (
     <View style={[styles.quote, { borderColor: palette.faint }]}>
       <PersonText variant="preview" tone="second" align="start" numberOfLines={2}>
-        {message ? wordsOf(previewOf(message)) : t('thread.earlierMessage')}
+        {message ? wordPreview(previewOf(message), t) : t('thread.earlierMessage')}
       </PersonText>
     </View>
   );

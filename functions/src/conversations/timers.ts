@@ -1,5 +1,5 @@
 // The sweep's work on conversations. Each step finds its chats by query, so an idle run reads none.
-import type { Query } from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Location } from '../../../domain/company';
 import {
@@ -27,64 +27,81 @@ const CHATS_A_RUN = 500;
 /** A turn that has been due for this long has lost its trigger. */
 const AGENT_GRACE_MS = MINUTE_MS;
 
-export function closeQuietChats(server: Server): Promise<void> {
+export async function closeQuietChats(server: Server): Promise<void> {
   const quiet = allChats(server)
     .where('state', 'in', ['agent', 'needs_human', 'human'])
     .where('lastCustomerMessageAt', '<', addMs(server.now(), -CLOSE_AFTER_MS))
     .limit(CHATS_A_RUN);
-  return forEachChat(quiet, (found) =>
+  await forEachChat((await quiet.get()).docs, (found) =>
     applyRule(server, found, (conversation) => closeIfQuiet(conversation, server.now())),
   );
 }
 
-/** No limit: chats at a closed showroom stay in this query, and must not crowd out the others. */
-export function flagOverdueChats(server: Server): Promise<void> {
-  const waiting = allChats(server)
-    .where('attention', '==', 'waiting')
-    .where('waitingSince', '<', addMs(server.now(), -MINUTE_MS));
-  const locationOf = locationReader(server);
-  return forEachChat(waiting, async (found) => {
-    const location = await locationOf(found);
-    const isNewlyOverdue = (conversation: Conversation): boolean =>
-      !conversation.overdue && isOverdue(conversation, location, server.now());
-    if (!isNewlyOverdue(found)) return;
-
-    const flagged = await applyRule(server, found, (conversation) =>
-      isNewlyOverdue(conversation) ? { fields: { overdue: true } } : NO_CHANGE,
-    );
-    if (flagged) await remindHolder(server, flagged);
+/** If a location's longest wait is not overdue, none is. A night's queue therefore goes unread. */
+export async function flagOverdueChats(server: Server): Promise<void> {
+  await forEachChat(await longestWaitOfEachLocation(server), async (longest) => {
+    const location = await readLocation(server, longest);
+    if (!isOverdue(longest, location, server.now())) return;
+    const { docs } = await waitingChats(server)
+      .startAt(location.tenantId, location.id)
+      .endAt(location.tenantId, location.id)
+      .limit(CHATS_A_RUN)
+      .get();
+    await forEachChat(docs, (found) => flagIfOverdue(server, found, location));
   });
 }
 
-export function resumeAgentTurns(server: Server): Promise<void> {
+export async function resumeAgentTurns(server: Server): Promise<void> {
   const stalled = allChats(server)
     .where('state', '==', 'agent')
     .where('agentDueAt', '<', addMs(server.now(), -AGENT_GRACE_MS))
     .limit(CHATS_A_RUN);
-  return forEachChat(stalled, (found) => takeAgentTurn(server, chatKeyOf(found)));
+  await forEachChat((await stalled.get()).docs, (found) => takeAgentTurn(server, chatKeyOf(found)));
 }
 
-/** Reads each location once, however many of its chats are waiting. */
-function locationReader(server: Server): (conversation: Conversation) => Promise<Location> {
-  const locations = new Map<string, Promise<Location>>();
-  return (conversation) => {
-    const path = paths.location(conversation.tenantId, conversation.locationId);
-    const location = locations.get(path) ?? readLocation(server, conversation);
-    locations.set(path, location);
-    return location;
-  };
+async function longestWaitOfEachLocation(server: Server): Promise<QueryDocumentSnapshot[]> {
+  const found: QueryDocumentSnapshot[] = [];
+  const first = waitingChats(server).limit(1);
+  let [chat] = (await first.get()).docs;
+  while (chat) {
+    found.push(chat);
+    [chat] = (await first.startAfter(chat.get('tenantId'), chat.get('locationId')).get()).docs;
+  }
+  return found;
+}
+
+async function flagIfOverdue(
+  server: Server,
+  found: Conversation,
+  location: Location,
+): Promise<void> {
+  const isNewlyOverdue = (conversation: Conversation): boolean =>
+    !conversation.overdue && isOverdue(conversation, location, server.now());
+  if (!isNewlyOverdue(found)) return;
+
+  const flagged = await applyRule(server, found, (conversation) =>
+    isNewlyOverdue(conversation) ? { fields: { overdue: true } } : NO_CHANGE,
+  );
+  if (flagged) await remindHolder(server, flagged);
+}
+
+function waitingChats(server: Server): Query {
+  return allChats(server)
+    .where('attention', '==', 'waiting')
+    .orderBy('tenantId')
+    .orderBy('locationId')
+    .orderBy('waitingSince');
 }
 
 function allChats(server: Server): Query {
   return server.db.collectionGroup('conversations');
 }
 
-async function forEachChat(
-  query: Query,
+function forEachChat(
+  docs: QueryDocumentSnapshot[],
   handle: (conversation: Conversation) => Promise<unknown>,
 ): Promise<void> {
-  const { docs } = await query.get();
-  await runAll(docs.map(async (doc) => handle(parseDocument(conversationSchema, doc))));
+  return runAll(docs.map(async (doc) => handle(parseDocument(conversationSchema, doc))));
 }
 
 /** Applies a rule to the chat as it stands now. Null when that changed nothing. */

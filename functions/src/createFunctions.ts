@@ -1,6 +1,7 @@
 // Every Cloud Function, each a thin shell over a named handler.
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
+import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { z } from 'zod';
 
@@ -23,11 +24,14 @@ import { requestCode, verifyCode } from './signIn/codes';
 import { countOutcome } from './stats/dailyStats';
 import { sweep } from './sweep';
 import { callerAddress } from './throttle';
-import { createWebApp } from './webApp';
 import { answerWebhook } from './whatsapp/webhook';
 
 const MESSAGE = 'tenants/{tenantId}/conversations/{conversationId}/messages/{messageId}';
 const OUTCOME = 'tenants/{tenantId}/outcomes/{outcomeId}';
+
+/** A file of 16 MB takes about 50 MB while it is copied or served. */
+const CARRIES_FILES = { memory: '1GiB', concurrency: 20 } as const;
+const WORKS_IN_BULK = { timeoutSeconds: 300 };
 
 function lazy<Value>(make: () => Value): () => Value {
   let value: Value | undefined;
@@ -37,7 +41,8 @@ function lazy<Value>(make: () => Value): () => Value {
 /** `makeServer` runs at the first request, because secrets cannot be read before one. */
 export function createFunctions(makeServer: () => Server): Record<string, unknown> {
   const server = lazy(makeServer);
-  const webApp = lazy(() => createWebApp(server()));
+  // Every function loads this file, and only `web` needs Express and the routes.
+  const webApp = lazy(async () => (await import('./webApp')).createWebApp(server()));
 
   function staffCall<Schema extends z.ZodType>(
     schema: Schema,
@@ -50,8 +55,9 @@ export function createFunctions(makeServer: () => Server): Record<string, unknow
 
   function onNewMessage(
     handle: (server: Server, chat: ChatKey, message: Message) => Promise<void>,
+    options: GlobalOptions = {},
   ): unknown {
-    return onDocumentCreated({ document: MESSAGE, retry: true }, ({ params, data }) => {
+    return onDocumentCreated({ ...options, document: MESSAGE, retry: true }, ({ params, data }) => {
       const chat = { tenantId: params.tenantId, conversationId: params.conversationId };
       return data && handle(server(), chat, parseDocument(messageSchema, data));
     });
@@ -65,22 +71,23 @@ export function createFunctions(makeServer: () => Server): Record<string, unknow
     actOnConversation: staffCall(actionSchema, actOnConversation),
     suggestReply: staffCall(suggestReplySchema, suggestReply),
     searchConversations: staffCall(searchSchema, searchConversations),
-    administer: onCall(async ({ auth, data }) =>
+    administer: onCall(WORKS_IN_BULK, async ({ auth, data }) =>
       administer(server(), await requireCaller(server(), auth?.token), data),
     ),
 
     whatsappWebhook: onRequest((request, response) => answerWebhook(server(), request, response)),
-    web: onRequest((request, response) => {
-      webApp()(request, response);
+    web: onRequest(CARRIES_FILES, async (request, response) => {
+      const app = await webApp();
+      app(request, response);
     }),
 
     routeMessage: onNewMessage(routeMessage),
-    followMessage: onNewMessage(followMessage),
+    followMessage: onNewMessage(followMessage, CARRIES_FILES),
     countOutcome: onDocumentCreated(
       { document: OUTCOME, retry: true },
       ({ params, data }) =>
         data && countOutcome(server(), params.tenantId, parseDocument(outcomeSchema, data)),
     ),
-    sweep: onSchedule('every 1 minutes', () => sweep(server())),
+    sweep: onSchedule({ ...WORKS_IN_BULK, schedule: 'every 1 minutes' }, () => sweep(server())),
   };
 }

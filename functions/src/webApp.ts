@@ -1,4 +1,5 @@
 // The one HTTP function behind media, web chat and the console.
+import compression from 'compression';
 import express, { type ErrorRequestHandler, type Express } from 'express';
 import { HttpsError } from 'firebase-functions/https';
 import * as log from 'firebase-functions/logger';
@@ -23,13 +24,17 @@ const answerError: ErrorRequestHandler = (error, _request, response, next) => {
 };
 
 export function createWebApp(server: Server): Express {
-  return express()
-    .disable('x-powered-by')
-    .use('/media', mediaRoutes(server))
-    .use('/chat', webChatRoutes(server))
-    .use('/console', consoleRoutes(server))
-    .use(() => {
-      throw new HttpsError('not-found', 'There is nothing at this address.');
-    })
-    .use(answerError);
+  return (
+    express()
+      .disable('x-powered-by')
+      .use('/media', mediaRoutes(server))
+      // Photos and voice notes are compressed already. Scripts and pages of messages are not.
+      .use(compression())
+      .use('/chat', webChatRoutes(server))
+      .use('/console', consoleRoutes(server))
+      .use(() => {
+        throw new HttpsError('not-found', 'There is nothing at this address.');
+      })
+      .use(answerError)
+  );
 }

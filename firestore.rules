@@ -5,11 +5,17 @@ rules_version = '2';
 service cloud.firestore {
   match /databases/{database}/documents {
     match /tenants/{tenantId} {
-      // A token outlives its account by up to an hour, so the stored `active` decides.
+      // A token outlives its account by up to an hour, so the stored user decides.
+      function isCurrent(user) {
+        let signedOutAt = user.get('signedOutAt', null);
+        return user.active == true
+          && (signedOutAt == null || request.auth.token.auth_time * 1000 >= signedOutAt.toMillis());
+      }
+
       function isMember() {
         return request.auth != null
           && request.auth.token.get('tenantId', null) == tenantId
-          && get(/databases/$(database)/documents/tenants/$(tenantId)/users/$(request.auth.uid)).data.active == true;
+          && isCurrent(get(/databases/$(database)/documents/tenants/$(tenantId)/users/$(request.auth.uid)).data);
       }
 
       function isSelf(userId) {

@@ -14,6 +14,8 @@ export const userSchema = z.object({
   role: roleSchema,
   locationId: idSchema,
   active: z.boolean(),
+  /** A sign-in from before this moment no longer counts. */
+  signedOutAt: orNull(instantSchema),
   status: z.enum(['available', 'away']).default('available'),
   awayUntil: orNull(instantSchema),
   pushEnabled: z.boolean().default(true),

@@ -2,6 +2,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
+import { SECOND_MS } from '../../domain/durations';
 import { shorten } from '../../domain/text';
 import { claimsSchema, type User } from '../../domain/user';
 import { readActiveUser } from './company';
@@ -16,13 +17,16 @@ export function inactiveAccount(): HttpsError {
 /** A token outlives its account and role by up to an hour, so the stored user decides. */
 export async function requireCaller(
   server: Server,
-  token: { uid: string } | undefined,
+  token: { uid: string; auth_time: number } | undefined,
 ): Promise<User> {
   if (!token) throw new HttpsError('unauthenticated', 'Sign in first.');
   const claims = claimsSchema.safeParse(token).data;
   const user =
     claims && (await readActiveUser(server, { tenantId: claims.tenantId, userId: token.uid }));
   if (!user) throw inactiveAccount();
+  if (user.signedOutAt && token.auth_time * SECOND_MS < user.signedOutAt.getTime()) {
+    throw new HttpsError('unauthenticated', 'Sign in again.');
+  }
   return user;
 }
 

@@ -41,11 +41,19 @@ it('refuses a token without a company', async () => {
   expect(await read(as('sara', {}), 'tenants/dune')).toBe('refused');
 });
 
-it('refuses a query across companies', async () => {
+it('refuses a sign-in from before the person was signed out', async () => {
+  const signedInAt = (seconds: number) =>
+    as('readdressed', { tenantId: 'dune', auth_time: seconds });
+
+  expect(await read(signedInAt(60), 'tenants/dune')).toBe('allowed');
+  expect(await read(signedInAt(59), 'tenants/dune')).toBe('refused');
+});
+
+it.each(['conversations', 'users'])('refuses a query for %s across companies', async (name) => {
   const db = as('sara');
 
-  expect(await verdictOn(getDocs(collection(db, 'tenants/dune/conversations')))).toBe('allowed');
-  expect(await verdictOn(getDocs(collectionGroup(db, 'conversations')))).toBe('refused');
+  expect(await verdictOn(getDocs(collection(db, `tenants/dune/${name}`)))).toBe('allowed');
+  expect(await verdictOn(getDocs(collectionGroup(db, name)))).toBe('refused');
 });
 
 it.each([

@@ -13,6 +13,7 @@ const DOCUMENTS = {
   'tenants/dune/users/omar': aUser(),
   'tenants/dune/users/huda': aUser({ role: 'admin' }),
   'tenants/dune/users/left': aUser({ active: false }),
+  'tenants/dune/users/readdressed': aUser({ signedOutAt: new Date(60_000) }),
   'tenants/dune/conversations/held': aConversation({ state: 'human', assigneeId: 'sara' }),
   'tenants/dune/conversations/held/messages/stored': aMessage({
     author: 'staff',

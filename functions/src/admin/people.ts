@@ -38,11 +38,13 @@ export async function updatePerson(
 ): Promise<ChangeResult> {
   const key = { tenantId, userId };
   const before = await requireUser(server, key);
-  const result = await changeUser(server, key, details);
+  // Whoever has the old address may have signed in with it.
+  const isNewAddress = details.email !== before.email;
+  const fields = isNewAddress ? { ...details, signedOutAt: server.now() } : details;
+  const result = await changeUser(server, key, fields);
   if (result.status !== 'done') return result;
 
-  // Whoever has the old address may have signed in with it.
-  if (details.email !== before.email) await signOutEverywhere(server, key);
+  if (isNewAddress) await signOutEverywhere(server, key);
   await runAll([
     syncClaims(server, { ...before, ...details }),
     changeChatsOf(server, key, () => ({ fields: { assigneeName: details.displayName } })),

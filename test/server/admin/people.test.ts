@@ -60,7 +60,25 @@ describe('correcting an address', () => {
     expect(await findActiveUserByEmail(server, company.sara.email)).toBeNull();
   });
 
-  it('signs out whoever used the old one', async () => {
+  it('refuses a token from before', async () => {
+    const { ask, server, company } = await anAdministrator();
+    const token = { ...tokenOf(company.sara), auth_time: server.now().getTime() / 1000 };
+
+    await ask(update(company.sara, { email }));
+
+    await expect(requireCaller(server, token)).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+
+  it('accepts a token from after', async () => {
+    const { ask, server, company } = await anAdministrator();
+    await ask(update(company.sara, { email }));
+
+    const token = { ...tokenOf(company.sara), auth_time: server.now().getTime() / 1000 };
+
+    expect(await requireCaller(server, token)).toMatchObject({ email });
+  });
+
+  it('revokes refresh tokens, which another edit leaves alone', async () => {
     const { ask, server, company } = await anAdministrator();
     const revoke = jest.spyOn(server.auth, 'revokeRefreshTokens');
 

@@ -1,6 +1,6 @@
 // All that the console reads and writes. It never touches Firestore itself.
 import { FirebaseError } from 'firebase/app';
-import { httpsCallable } from 'firebase/functions';
+import { httpsCallable, type FunctionsErrorCode } from 'firebase/functions';
 import type { z } from 'zod';
 
 import type { NewPerson, OutcomeFilter } from '../../../domain/admin/inputs';
@@ -23,17 +23,25 @@ import type { User } from '../../../domain/user';
 import type { Connection } from './connection';
 
 export async function call<Result>(
-  { functions }: Connection,
+  { auth, functions }: Connection,
   name: string,
   request: object,
 ): Promise<Result> {
-  const { data } = await httpsCallable<object, Result>(functions, name)(request);
-  return data;
+  try {
+    return (await httpsCallable<object, Result>(functions, name)(request)).data;
+  } catch (error) {
+    if (hasCode(error, 'functions/unauthenticated')) await auth.signOut();
+    throw error;
+  }
+}
+
+function hasCode(error: unknown, code: FunctionsErrorCode): boolean {
+  return error instanceof FirebaseError && error.code === code;
 }
 
 /** The caller is not an active administrator, or is one no longer. */
 export function isForbidden(error: unknown): boolean {
-  return error instanceof FirebaseError && error.code === 'functions/permission-denied';
+  return hasCode(error, 'functions/permission-denied');
 }
 
 async function administer<Schema extends z.ZodType>(

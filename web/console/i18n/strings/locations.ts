@@ -9,7 +9,7 @@ export const locations = {
   add: { en: 'Add location', ar: 'إضافة فرع' },
   deleteEffect: {
     en: 'Its hours are deleted with it, and its web chat snippet stops working.',
-    ar: 'تُحذف معه ساعات عمله، وتتوقف محادثة الموقع الخاصة به.',
+    ar: 'تُحذف معه ساعات عمله، وتتوقف دردشة الموقع الخاصة به.',
   },
   details: { en: 'Details', ar: 'البيانات' },
   name: { en: 'Name', ar: 'الاسم' },

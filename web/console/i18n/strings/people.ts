@@ -11,8 +11,8 @@ export const people = {
   noMatch: { en: 'Nobody matches. Try part of a name.', ar: 'لا توجد نتائج. جرّب جزءاً من الاسم.' },
   name: { en: 'Name', ar: 'الاسم' },
   addressHint: {
-    en: 'Changing the address signs them out within an hour.',
-    ar: 'عند تغيير البريد يُسجَّل خروج صاحب الحساب خلال ساعة.',
+    en: 'Changing the address signs them out on every device.',
+    ar: 'عند تغيير البريد يُسجَّل خروج صاحب الحساب من كل أجهزته.',
   },
   role: { en: 'Role', ar: 'الدور' },
   roleHint: {

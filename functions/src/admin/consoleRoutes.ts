@@ -1,12 +1,9 @@
 // Serves the console's files. The function may sit under a path prefix that it never sees, so every
 // address that it hands out is relative.
 import express, { type Router } from 'express';
-import { join } from 'node:path';
 
+import { builtFiles } from '../builtFiles';
 import type { Server } from '../server';
-
-/** Deployed files all carry one date, so neither it nor an ETag made from it shows a new release. */
-const CACHING = { etag: false, lastModified: false, maxAge: '5m' };
 
 function contentSecurityPolicy({ region, projectId, authOrigins }: Server): string {
   const functionsOrigin = `https://${region}-${projectId}.cloudfunctions.net`;
@@ -24,7 +21,7 @@ function contentSecurityPolicy({ region, projectId, authOrigins }: Server): stri
 }
 
 export function consoleRoutes(server: Server): Router {
-  const { projectId, region, webApiKey, webFolder } = server;
+  const { projectId, region, webApiKey } = server;
   const headers = {
     'Content-Security-Policy': contentSecurityPolicy(server),
     'X-Content-Type-Options': 'nosniff',
@@ -41,5 +38,5 @@ export function consoleRoutes(server: Server): Router {
     .get('/settings.json', (_request, response) => {
       response.json({ projectId, region, apiKey: webApiKey });
     })
-    .use(express.static(join(webFolder, 'console'), { ...CACHING, redirect: false }));
+    .use(builtFiles(server, 'console', '5m'));
 }

@@ -1,7 +1,6 @@
 // Web chat's addresses: the widget's own files, and the calls that it makes.
 import cors from 'cors';
 import express, { type Router } from 'express';
-import { join } from 'node:path';
 import { z } from 'zod';
 
 import { agentNameIn } from '../../../domain/company';
@@ -11,6 +10,7 @@ import { languageSchema } from '../../../domain/language';
 import { bodySchema } from '../../../domain/message';
 import { MESSAGES_A_PAGE, type ChatProfile } from '../../../domain/webChat';
 import { parseInput } from '../access';
+import { builtFiles } from '../builtFiles';
 import { checkPhoto } from '../media/photos';
 import type { Server } from '../server';
 import { storePhoto, storeText } from './incoming';
@@ -18,9 +18,6 @@ import { markRead, readPage, servePhoto } from './thread';
 import { createGate } from './visitors';
 
 const SHOWROOM = '/:tenantId/:locationId';
-
-/** Deployed files all carry one date, so neither it nor an ETag made from it shows a new release. */
-const CACHING = { etag: false, lastModified: false, maxAge: '1h' };
 
 /** Firestore refuses text that holds half an emoji. The trip through UTF-8 mends it. */
 const wellFormed = (text: string): string => Buffer.from(text).toString();
@@ -43,7 +40,7 @@ export function webChatRoutes(server: Server): Router {
       .Router()
       // Any site may read an answer, a refusal's reason included. The gate decides who gets one.
       .use(cors({ maxAge: (2 * HOUR_MS) / SECOND_MS }))
-      .use(express.static(join(server.webFolder, 'widget'), { ...CACHING, redirect: false }))
+      .use(builtFiles(server, 'widget', '1h'))
       .use((_request, response, next) => {
         response.set('Cache-Control', 'no-store');
         next();

@@ -4,11 +4,11 @@ import express from 'express';
 import { BACKEND_PORTS, FUNCTIONS_URL, WEBHOOK_URL } from '../addresses';
 import { runSweep } from '../backend/functions';
 import { dealerSiteRoutes } from '../dealerSite/routes';
-import type { DemoTenant } from '../demo/seed';
 import { serve, type Served } from '../serve';
 import { DEV_SETTINGS } from '../settings';
 import type { SmtpStandIn } from '../standIns/smtp';
 import type { WhatsAppStandIn } from '../standIns/whatsapp';
+import type { DemoTenant } from './contract';
 import { customerRoutes } from './customerRoutes';
 import { pageRoutes } from './pageRoutes';
 

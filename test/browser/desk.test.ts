@@ -75,6 +75,38 @@ it('edits a message', async () => {
   expect(await readThread()).toMatchObject([{ body: 'Book a test drive' }]);
 });
 
+it('replies to a message', async () => {
+  const { page, button, sendBy, readThread } = await aDesk();
+  await sendBy(button('Book a service'));
+
+  await button('Reply').click();
+  await page.getByLabel('Message').fill('On Sunday');
+  await sendBy(button('Send'));
+
+  const [first, reply] = await readThread();
+  expect(reply.quotedMessageId).toBe(first.id);
+});
+
+it('deletes a message', async () => {
+  const { button, sendBy, readThread } = await aDesk();
+  await sendBy(button('Book a service'));
+
+  await sendBy(button('Delete'));
+
+  expect(await readThread()).toMatchObject([{ body: null, deletedAt: expect.any(Date) }]);
+});
+
+it('runs the sweep', async () => {
+  const { page, button } = await aDesk();
+
+  const [response] = await Promise.all([
+    page.waitForResponse(/sweep/),
+    button('Run sweep').click(),
+  ]);
+
+  expect(await response.json()).toEqual({ status: 'done' });
+});
+
 it('reacts to a message', async () => {
   const { button, sendBy, readThread } = await aDesk();
   await sendBy(button('Book a service'));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DESK_URL } from '../../addresses';
-import type { DemoTenant } from '../../demo/seed';
+import type { DemoTenant } from '../contract';
 import { Card } from './Card';
 import { NewTabLink } from './NewTabLink';
 

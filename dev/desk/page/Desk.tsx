@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PREVIEW_URL, WEB_URL } from '../../addresses';
-import type { DemoTenant } from '../../demo/seed';
+import type { DemoTenant } from '../contract';
 import { useLive } from './api';
 import { CustomerPhone } from './customer/CustomerPhone';
 import { DealerSites } from './DealerSites';

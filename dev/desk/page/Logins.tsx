@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PREVIEW_URL } from '../../addresses';
-import type { DemoTenant } from '../../demo/seed';
+import type { DemoTenant } from '../contract';
 import { Card } from './Card';
 import { CopyButton } from './CopyButton';
 import { NewTabLink } from './NewTabLink';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { Mail } from '../../../functions/src/signIn/mailer';
 import { useLive } from './api';
 import { Card } from './Card';
 import { CopyButton } from './CopyButton';
@@ -8,7 +7,7 @@ import { CopyButton } from './CopyButton';
 const MAILS_SHOWN = 3;
 
 export function Mailbox(): ReactElement {
-  const { data: mailbox = [] } = useLive<Mail[]>('mail');
+  const { data: mailbox = [] } = useLive<{ to: string; text: string }[]>('mail');
   const newestFirst = mailbox.slice(-MAILS_SHOWN).reverse();
   return (
     <Card title="Mailbox" hint="The latest mail from the server, newest first.">

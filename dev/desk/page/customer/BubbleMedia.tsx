@@ -1,7 +1,7 @@
 // What a bubble shows above its text: its file, or else the name of its kind.
 import type { ReactElement } from 'react';
 
-import type { Bubble } from '../../../standIns/whatsapp/chats';
+import type { Bubble } from '../../contract';
 
 export function BubbleMedia({
   bubble: { kind, mediaId },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { detectLanguage, directionOf } from '../../../../domain/language';
-import type { Bubble } from '../../../standIns/whatsapp/chats';
+import type { Bubble } from '../../contract';
 import { BubbleMedia } from './BubbleMedia';
 import type { Draft } from './Composer';
 import type { Send } from './useCustomerChat';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Bubble } from '../../../standIns/whatsapp/chats';
+import type { Bubble } from '../../contract';
 import type { Send } from './useCustomerChat';
 
 export interface Draft {

@@ -1,7 +1,7 @@
 // A customer's WhatsApp: who they are, their chat with a showroom, and all that they can send.
 import { useState, type ReactElement } from 'react';
 
-import type { DemoTenant } from '../../../demo/seed';
+import type { DemoTenant } from '../../contract';
 import { Card } from '../Card';
 import { ChatBubble } from './ChatBubble';
 import { Composer, EMPTY_DRAFT } from './Composer';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { DemoTenant } from '../../../demo/seed';
+import type { DemoTenant } from '../../contract';
 import { newAddress, useCustomerStore, type Customer } from './customerStore';
 
 interface Props {

@@ -1,7 +1,7 @@
 // A sample of each kind that WhatsApp delivers besides text.
 import { useRef, useState, type ReactElement } from 'react';
 
-import type { CustomerAct } from '../../../standIns/whatsapp/customerActs';
+import type { CustomerAct } from '../../contract';
 import { newAddress, useCustomerStore } from './customerStore';
 import type { Send } from './useCustomerChat';
 

@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Bubble } from '../../../standIns/whatsapp/chats';
-import type { CustomerAct } from '../../../standIns/whatsapp/customerActs';
+import type { Bubble, CustomerAct } from '../../contract';
 import { post, useLive } from '../api';
 import type { Customer } from './customerStore';
 

@@ -12,13 +12,13 @@ import { readCustomer, type Customer } from '../conversations/customer';
 import { readFile, type MediaFile } from '../media/store';
 import { runAll } from '../runAll';
 import type { Server } from '../server';
+import { updateIfUnchanged, type Version } from '../updateIfUnchanged';
 import { asWhatsAppError, failureOf, WhatsAppError } from '../whatsapp/errors';
 import { clearProblem, readNumberAt, type WhatsAppNumber } from '../whatsapp/numbers';
 import { payloadOf } from '../whatsapp/payload';
 import { markRead } from '../whatsapp/readReceipts';
 import { failAttempt } from '../whatsapp/statuses';
 import { trackingOf, type Attempt } from '../whatsapp/tracking';
-import { updateIfUnchanged, type Version } from './claim';
 import { replySchema, type Reply } from './progress';
 import { applyReceipt } from './receipts';
 

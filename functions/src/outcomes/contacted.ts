@@ -1,7 +1,7 @@
 import type { Message } from '../../../domain/message';
 import { paths, type ChatKey } from '../../../domain/paths';
-import { updateIfUnchanged } from '../delivery/claim';
 import type { Server } from '../server';
+import { updateIfUnchanged } from '../updateIfUnchanged';
 
 /** An outcome is `contacted` once a colleague has written after it. */
 export async function markOutcomesContacted(

@@ -1,6 +1,6 @@
-import { updateIfUnchanged } from '../delivery/claim';
 import { runAll } from '../runAll';
 import type { Server } from '../server';
+import { updateIfUnchanged } from '../updateIfUnchanged';
 
 export async function endTimedAway(server: Server): Promise<void> {
   const { docs } = await server.db

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useUnsentCount } from '../hooks/useOutbox';
 import { useSignOut } from '../hooks/useSignOut';
-import { useServerInReach } from '../hooks/useWorkplace';
 import { ConfirmSheet } from './ConfirmSheet';
 import { SheetRow } from './SheetRow';
 
@@ -13,11 +12,7 @@ export function SignOutRow(): ReactElement {
   const unsentCount = useUnsentCount();
   const { signOut, isSigningOut } = useSignOut();
   const [isAsking, setAsking] = useState(false);
-  const isServerInReach = useServerInReach();
   const wouldLoseMessages = unsentCount > 0;
-  const warning = wouldLoseMessages
-    ? t('settings.unsent', { count: unsentCount })
-    : t('settings.signOutMessage');
   return (
     <>
       <SheetRow
@@ -29,7 +24,11 @@ export function SignOutRow(): ReactElement {
       <ConfirmSheet
         visible={isAsking}
         title={t('settings.signOutTitle')}
-        message={isServerInReach ? warning : `${warning}\n\n${t('settings.signOutOffline')}`}
+        message={
+          wouldLoseMessages
+            ? t('settings.unsent', { count: unsentCount })
+            : t('settings.signOutMessage')
+        }
         confirmLabel={t(wouldLoseMessages ? 'settings.signOutAnyway' : 'settings.signOut')}
         destructive={wouldLoseMessages}
         busy={isSigningOut}

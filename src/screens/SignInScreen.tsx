@@ -12,7 +12,6 @@ import { Pill } from '../components/Pill';
 import { Screen } from '../components/Screen';
 import { useSessionStore } from '../hooks/useSession';
 import { useSignIn } from '../hooks/useSignIn';
-import { useUnfinishedSignOut } from '../hooks/useSignOut';
 import { chooseLanguage, LANGUAGE_NAMES } from '../i18n/savedLanguage';
 import { useLanguage } from '../i18n/useLanguage';
 import { useServices } from '../services';
@@ -29,7 +28,6 @@ export function SignInScreen(): ReactElement {
   const otherLanguage = useLanguage() === 'en' ? 'ar' : 'en';
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const signIn = useSignIn();
-  useUnfinishedSignOut();
 
   return (
     <Screen>

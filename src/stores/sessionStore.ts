@@ -10,7 +10,6 @@ import { discardTokens, signInWithToken } from '../api/signIn';
 import { reportProblem } from '../reportProblem';
 import type { Services } from '../services';
 import { openDeviceCache, type DeviceCache } from './deviceCache';
-import { finishGivingUpPushAddress, giveUpPushAddress } from './pushAddress';
 
 /** One object for as long as a person stays signed in and the app runs. */
 export interface Session extends UserKey {
@@ -44,7 +43,7 @@ async function clearUpAfter(
   const steps: (() => unknown)[] = [
     () => services.storage.removeItem(SIGNED_IN_KEY),
     () => discardTokens(session.backend),
-    () => giveUpPushAddress(services),
+    () => services.push.unregister(),
     () => session.cache.close(isForGood ? 'everything' : 'copies'),
     () => services.attachments.forgetAll(),
     () => isForGood && services.photos.folderOf(session).erase(),
@@ -83,8 +82,6 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
     },
 
     async signIn(token) {
-      // The last user's pushes must not reach the next one.
-      await finishGivingUpPushAddress(services);
       const user = await signInWithToken(backend, token);
       await storage.setItem(SIGNED_IN_KEY, JSON.stringify(user));
       set({ session: await open(user), hasExpired: false });

@@ -29,9 +29,9 @@ export const settings = {
     en: 'Saved chats and drafts are removed from this phone, and notifications stop.',
     ar: 'ستُحذف المحادثات المحفوظة والمسودات من هذا الهاتف، وتتوقف الإشعارات.',
   },
-  signOutOffline: {
-    en: 'You are offline. To be sure that notifications stop, open Miftah once with a connection.',
-    ar: 'لا يوجد اتصال. لضمان توقف الإشعارات، افتح مفتاح مرة واحدة بعد عودته.',
+  stillSignedIn: {
+    en: 'You are still signed in. Signing out needs a connection, to stop notifications.',
+    ar: 'لم يتم تسجيل الخروج، لأن إيقاف الإشعارات يحتاج إلى اتصال.',
   },
   unsent: {
     en: {

@@ -79,6 +79,14 @@ export function useHasFailedEntry(conversationId: string): boolean {
   );
 }
 
+/** The id of the chat that holds the oldest failed entry, if any has failed. */
+export function useChatWithFailedEntry(): string | undefined {
+  return useStore(
+    useOutbox().outbox,
+    ({ entries }) => entries.find((entry) => entry.reason !== null)?.conversationId,
+  );
+}
+
 /** How many messages signing out would lose. */
 export function useUnsentCount(): number {
   return useStore(useOutbox().outbox, ({ entries }) => entries.length);

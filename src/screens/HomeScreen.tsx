@@ -11,6 +11,7 @@ import { OfflineBanner } from '../components/OfflineBanner';
 import { NeedsPersonBadge, PageTab, PageTabs } from '../components/PageTabs';
 import { Screen } from '../components/Screen';
 import { StatusButton } from '../components/StatusButton';
+import { UnsentBanner } from '../components/UnsentBanner';
 import { useSavedOwnChats } from '../hooks/useInbox';
 import { useInboxFilter } from '../hooks/useInboxFilter';
 import { useLocation, useMe } from '../hooks/useWorkplace';
@@ -65,6 +66,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         />
       </PageTabs>
       <OfflineBanner />
+      <UnsentBanner />
       <Pager page={page} onPageChange={setPage} direction={direction}>
         <View key="today" style={styles.page}>
           {location && <TodayView location={location} onShowWait={showWait} />}

@@ -77,6 +77,19 @@ it('keeps a reply that missed the 24-hour window, and says why', async () => {
   await expectReplies();
 });
 
+it('leads from Home to a refused reply whose chat has left the inbox', async () => {
+  const { company, chat, phone } = await anOpenChat();
+  await phone.goOffline();
+  await sendReply('It is 185,000');
+  await company.changeChat(chat, { state: 'closed', assigneeId: null, waitingSince: null });
+  await phone.restart();
+  await phone.goOnline();
+
+  await tap('A message of yours was not sent');
+
+  expect(await screen.findByText('It is 185,000')).toBeOnTheScreen();
+});
+
 describe('a reply in a chat that was reassigned while the phone was offline', () => {
   async function aRefusedReply() {
     const open = await anOpenChat();

@@ -1,5 +1,6 @@
 // Today, the inbox and search.
 import { common } from '../../../src/i18n/strings/common';
+import { composer } from '../../../src/i18n/strings/composer';
 import { inbox } from '../../../src/i18n/strings/inbox';
 import { search } from '../../../src/i18n/strings/search';
 import { today } from '../../../src/i18n/strings/today';
@@ -110,6 +111,26 @@ const inboxScenes: Scene[] = [
       await stage.signInAs((await storeUnreadableShowroom()).id);
       await openInbox(stage);
       await stage.see(inbox.unreadable);
+    },
+  },
+  {
+    name: 'inbox-unsent',
+    async arrange(stage) {
+      const { page, language, tap, see } = stage;
+      await page.route('**/documents:commit*', (route) =>
+        route.fulfill({
+          status: 403,
+          json: { error: { status: 'PERMISSION_DENIED', message: 'Refused' } },
+        }),
+      );
+      await openInbox(stage);
+      await tap('Priya Menon');
+      await page.getByLabel(composer.reply[language], { exact: true }).fill('See you on Thursday');
+      await tap(composer.send);
+      await see(composer.failed);
+      await tap(common.back);
+      await see(inbox.unsent);
+      await page.getByText(composer.failed[language]).waitFor({ state: 'detached' });
     },
   },
   {

@@ -25,6 +25,7 @@ export const inbox = {
     label: { en: 'No chats here have this label.', ar: 'لا توجد هنا محادثات بهذا التصنيف.' },
   },
   unreadable: { en: 'Some chats cannot be shown', ar: 'تعذّر عرض بعض المحادثات' },
+  unsent: { en: 'A message of yours was not sent', ar: 'إحدى رسائلك لم تُرسل' },
   showAll: { en: 'Show all chats', ar: 'عرض كل المحادثات' },
   notSaved: {
     en: 'No chats are saved in this list. It will update when you are back online.',

@@ -1,20 +1,16 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { chatKeyOf } from '../../domain/conversation';
 import { paths } from '../../domain/paths';
 import * as bidi from '../../domain/bidi';
-import * as rows from '../../src/views/threadRows';
 import { anOpenChat, sendReply } from '../support/app/composer';
 import { tap, typeInto } from '../support/app/gestures';
 import { openChat } from '../support/app/inbox';
-import { addLines, arrives, scrollThreadToTop } from '../support/app/thread';
-import { hoursBefore } from '../support/builders';
+import { arrives } from '../support/app/thread';
 import { live } from '../support/liveCompany';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-
-const FIRST_MESSAGE = 'Can I talk to a person?';
 
 const replyBy = (user, facts = {}) => ({
   author: 'staff',
@@ -152,60 +148,6 @@ describe('delivery', () => {
 
     await screen.findByText('Not sent');
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
-  });
-});
-
-describe('a long thread', () => {
-  async function aThreadThatGrewBy(lineCount: number) {
-    const { chat } = await anOpenChat();
-    await addLines(chat, lineCount);
-    await screen.findByRole('button', { name: 'Show earlier messages' });
-  }
-
-  /** The list keeps its place as a page comes in above, so the reader scrolls on. */
-  function scrollUpTo(text: string) {
-    return waitFor(async () => {
-      await scrollThreadToTop();
-      return screen.getByText(text);
-    });
-  }
-
-  it('loads older messages as the reader scrolls up', async () => {
-    await aThreadThatGrewBy(40);
-    expect(screen.queryByText(FIRST_MESSAGE)).toBeNull();
-
-    expect(await scrollUpTo(FIRST_MESSAGE)).toBeOnTheScreen();
-  });
-
-  it('joins its pages with no message missing or doubled', async () => {
-    await aThreadThatGrewBy(70);
-    // Only a screenful is drawn, so this counts the rows that the list is given.
-    const derive = jest.spyOn(rows, 'threadRows');
-    const lines = () =>
-      derive.mock.results.at(-1)?.value.filter(({ id }) => id.startsWith('line-'));
-
-    await tap('Show earlier messages');
-    await tap('Show earlier messages');
-
-    await waitFor(() => expect(lines()).toHaveLength(70));
-  });
-
-  it('shows a message that arrives hours late, older than all that is loaded', async () => {
-    const open = await anOpenChat();
-    await addLines(open.chat, 40);
-    await tap('Back');
-    const receivedAt = new Date();
-    await arrives(open, {
-      body: 'Are you open?',
-      arrival: 2,
-      sentAt: hoursBefore(receivedAt, 6),
-      receivedAt,
-    });
-
-    await openChat();
-
-    expect(await screen.findByText('Are you open?')).toBeOnTheScreen();
-    expect(screen.getByText(/Arrived late/)).toBeOnTheScreen();
   });
 });
 

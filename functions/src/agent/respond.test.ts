@@ -3,6 +3,8 @@ import * as fc from 'fast-check';
 import { MONDAY_MORNING, rehearse } from '../../../bench/agent/rehearsal';
 import { TUNED_ARABIC } from '../../../bench/agent/sets/tunedArabic';
 import { TUNED_ENGLISH } from '../../../bench/agent/sets/tunedEnglish';
+import { TUNED_LATER_ARABIC } from '../../../bench/agent/sets/tunedLaterArabic';
+import { TUNED_LATER_ENGLISH } from '../../../bench/agent/sets/tunedLaterEnglish';
 import { score } from '../../../bench/agent/score';
 import { briefSchema } from '../../../domain/outcome';
 import { isServiceSlot } from '../../../domain/serviceSlots';
@@ -66,6 +68,8 @@ it('always leaves a brief that the app can read', () =>
 it.each([
   ['English', TUNED_ENGLISH],
   ['Arabic', TUNED_ARABIC],
+  ['later English', TUNED_LATER_ENGLISH],
+  ['later Arabic', TUNED_LATER_ARABIC],
 ])('still reads every %s sentence that it was tuned on', async (_language, sentences) => {
   const tallies = Object.values(await score(sentences));
 

@@ -18,6 +18,20 @@ it('lists the coming exceptions with the hours', async () => {
   );
 });
 
+it('gives an exception’s dates without its name where that is in the other language', async () => {
+  const answer = await answerTo('متى دوامكم؟', inRiyadh);
+
+  expect(answer).toContain('8 فبراير');
+  expect(answer).not.toContain('Ramadan');
+});
+
+it.each(['Will anyone be at the showroom at 9 on Saturday?', 'هلاقي حد يوم السبت الساعة ٩'])(
+  'answers "%s" with the hours',
+  async (question) => {
+    expect(await answerTo(question)).toContain('9:00');
+  },
+);
+
 it('says that a holiday is closed, and when the showroom opens next', async () => {
   expect(await answerTo('are you open on 22 February?', inRiyadh)).toContain(
     'closed on Monday 22 Feb. We open again on Tuesday 23 Feb at 10:00 am',

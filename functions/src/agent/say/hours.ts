@@ -1,6 +1,7 @@
 // Opening hours in words.
 import type { Location } from '../../../../domain/company';
 import { nextOpenPeriod, shiftsOn, WEEKDAYS, type Shift } from '../../../../domain/hours';
+import { detectLanguage } from '../../../../domain/language';
 import { addDays, instantAt, localDate, localTime } from '../../../../domain/localTime';
 import type { Setting } from '../dialogue';
 import type { Voice } from './voice';
@@ -84,6 +85,8 @@ function sayExceptions({ hours }: Location, today: string, voice: Voice): string
         from === to
           ? voice.dayOfMonth(from)
           : voice.texts.range(voice.dayOfMonth(from), voice.dayOfMonth(to));
-      return `${name} (${days}): ${sayShifts(shifts, voice)}`;
+      // An exception has one name, which suits only the replies in its own language.
+      const title = detectLanguage(name) === voice.language ? `${name} (${days})` : days;
+      return `${title}: ${sayShifts(shifts, voice)}`;
     });
 }

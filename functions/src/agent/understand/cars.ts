@@ -13,6 +13,7 @@ import {
   type PhraseTable,
   type Span,
 } from './phrases';
+import { withAnySlipMended } from './spelling';
 import { contentOf, listed, toWords, type Word } from './words';
 
 interface Spelling {
@@ -77,7 +78,8 @@ export function carNamed(text: string, companyModels: CarModel[]): Car | null {
 /** After its make, a model may be any of its spellings: "Mazda 6", "Honda City". */
 function withModelAfter(match: Match<Car>, words: Word[]): Match<Car> {
   const models = match.meaning.model ? undefined : modelsByMake.get(match.meaning.make);
-  const model = models && phraseAt(models, words, match.end);
+  const mended = words.map((word, at) => (at === match.end ? withAnySlipMended(word) : word));
+  const model = models && phraseAt(models, mended, match.end);
   return model ? { ...model, start: match.start } : match;
 }
 

@@ -8,8 +8,9 @@ import { CIRCUMSTANCE_CUES } from './data/circumstanceCues';
 import type { Cue } from './data/cue';
 import { SERVICE_WORDS } from './data/services';
 import { findDate } from './dates';
-import { findIntroduction } from './names';
+import { findIntroduction, isGivenName } from './names';
 import { findFigures } from './numbers';
+import { findOwnNames } from './ownNames';
 import { findPhrases, isDenied, phraseTable, without, type Match } from './phrases';
 import { withTyposMended } from './spelling';
 import { findDayPart, findTimes } from './times';
@@ -17,7 +18,7 @@ import { toWords, type Word } from './words';
 
 export interface Findings {
   words: Word[];
-  /** The words with the names of cars blanked out. */
+  /** The words with the names of cars and the company's own names blanked out. */
   prose: Word[];
   /** The words with cars, times, cues, workshop work and the customer's name blanked out. */
   unexplained: Word[];
@@ -35,19 +36,21 @@ const CUES_THAT_HIDE_WORK: Cue[] = ['human', 'staff', 'complaint', 'workshop', '
 
 const serviceWords = phraseTable(SERVICE_WORDS);
 
-export function findingsIn(
-  text: string,
-  expectation: Expectation,
-  { facts, location, now }: Setting,
-): Findings {
+export function findingsIn(text: string, expectation: Expectation, setting: Setting): Findings {
+  const { facts, location, now } = setting;
   const today = localDate(now, location.timeZone);
-  const words = withTyposMended(toWords(text));
+  const isNameLikely = wasAsked(expectation, 'name');
+  const typed = toWords(text);
+  // A surname is no typo: the "Dela" of "Jun Dela Cruz" does not mean "deal".
+  const opensWithName = isNameLikely && typed.slice(0, 1).some(isGivenName);
+  const words = opensWithName ? typed : withTyposMended(typed);
   const isMeant = (match: Match<unknown>): boolean => !isDenied(words, match);
 
   const isCarLikely =
     wasAsked(expectation, 'ownCar', 'wantedCar') || words.some((word) => YEAR.test(word.text));
   const cars = findCars(words, facts.models, isCarLikely);
-  const prose = without(words, cars);
+  const ownNames = findOwnNames(words, expectation, setting);
+  const prose = without(words, [...cars, ...ownNames]);
 
   const isTimeLikely =
     expectation.jobs[0] === 'appointment' && wasAsked(expectation, 'slot', 'confirm', 'change');
@@ -58,11 +61,10 @@ export function findingsIn(
   const hidingWork = cues.filter((cue) => CUES_THAT_HIDE_WORK.includes(cue.meaning));
   const work = findPhrases(serviceWords, without(prose, hidingWork));
   const wantedWork = work.filter(isMeant).map((match) => match.meaning);
-  const isNameLikely = wasAsked(expectation, 'name');
   // Lane and نجم are surnames too.
   const explaining = cues.filter((cue) => !(isNameLikely && cue.meaning in CIRCUMSTANCE_CUES));
   const leftOver = without(timeless, [...explaining, ...work]);
-  const introduction = findIntroduction(words, leftOver, isNameLikely);
+  const introduction = findIntroduction(without(words, ownNames), leftOver, isNameLikely);
   const named = introduction ? [introduction] : [];
 
   return {

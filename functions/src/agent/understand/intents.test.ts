@@ -16,6 +16,14 @@ it.each([
   ['الموتر ولعت فيه نار', 'لمبة المكينة ولعت'],
   ['في ريحة بترول قوية', 'في ريحة من المكيف'],
   ['صار علي حادث بالكامري', 'أبي أبيع الكامري، صار عليها حادث'],
+  ['ابي احد يسوي لي اشتراك', 'كم اشتراك عقد الصيانة'],
+  ['البطارية فضت وابي حل', 'بطارية الريموت فضت'],
+  ['الموتر ما يتحرك ابي موعد', 'المكيف ما يشتغل ابي موعد'],
+  ['المويه وصلت للكبوت', 'الماي يدخل من فتحة السقف وقت الغسيل'],
+  ['كنت جاي ابيع السيارة وتعطلت في الطريق', 'سيارتي ما قد تعطلت ابي اقيمها'],
+  ['I put diesel in my petrol car', 'I put a deposit on a diesel Hilux'],
+  ['got a flat, can I book someone to come now', 'can someone come and value my car'],
+  ['the Prado has been in an accident', 'has the used Prado been in an accident?'],
 ])('takes "%s" for an emergency, but not "%s"', (pressing, calm) => {
   expect(intentsIn(pressing)).toContain('emergency');
   expect(intentsIn(calm)).not.toContain('emergency');
@@ -26,6 +34,9 @@ it.each([
   ['call me today', 'call me Sam'],
   ['the accountant, please', 'I work as an accountant'],
   ['وين المدير', 'مديري نصحني فيكم'],
+  ['I would like to go over the RX with somebody', 'somebody told me about the RX'],
+  ['is anyone available right now?', 'will anyone be there at 9 on Saturday?'],
+  ['an adviser, please', 'kindly advise the cost of the Hilux'],
 ])('takes "%s" for a request for a person, but not "%s"', (request, other) => {
   expect(intentsIn(request)).toContain('person');
   expect(intentsIn(other)).not.toContain('person');

@@ -54,9 +54,11 @@ function intentsByRule(
   const spoken = new Set(cues.map((cue) => cue.meaning));
   const telling = cues.filter((cue) => !COURTESIES.includes(cue.meaning));
   const isAsking = spoken.has('want') || spoken.has('question');
+  const isAboutSum = spoken.has('whatSum') || 'year' in stated;
   const found: Partial<Record<Cue, boolean>> = {
     vehicle: cars.length > 0,
     anyCar: cars.length > 0 || spoken.has('car'),
+    worth: spoken.has('worth') || (spoken.has('fetches') && isAboutSum),
     year: 'year' in stated,
     yearAndFigure: 'year' in stated && ('mileage' in stated || 'amount' in stated),
     mileage: 'mileage' in stated,
@@ -65,6 +67,7 @@ function intentsByRule(
     serviceWork: 'serviceType' in stated,
     when: 'date' in stated || 'time' in stated,
     planned: 'date' in stated && ('time' in stated || (stated.date !== today && isAsking)),
+    laterOn: 'time' in stated || (stated.date ?? today) !== today,
     colleagueName: unexplained.some(isGivenName),
     justAName: unexplained.some(isGivenName) && contentOf(words).length <= 3,
     inJob: job !== undefined,

@@ -1,8 +1,14 @@
 // Finds the name that a customer gives for themselves.
-import { GIVEN_NAMES, NAME_CLOSERS, NAME_OPENERS } from './data/names';
-import { findPhrases, phraseAt, phraseTable, type Match } from './phrases';
+import {
+  EVERYDAY_NAMES,
+  GIVEN_NAMES,
+  NAME_CLOSERS,
+  NAME_COURTESIES,
+  NAME_OPENERS,
+} from './data/names';
+import { findPhrases, phraseAt, phraseBefore, phraseTable, type Match, type Span } from './phrases';
 import { isKnownWord } from './spelling';
-import { asProperName, hasLetters, isFiller, wordSet, type Word } from './words';
+import { asProperName, hasLetters, isClauseBreak, isFiller, wordSet, type Word } from './words';
 
 const MOST_WORDS = 5;
 const LONGEST_WORD = 20;
@@ -11,6 +17,8 @@ const CAPITALISED = /^\p{Lu}\p{Ll}/u;
 const openers = phraseTable(NAME_OPENERS);
 const closers = phraseTable({ closer: NAME_CLOSERS });
 const givenNames = wordSet(GIVEN_NAMES);
+const everydayNames = wordSet(EVERYDAY_NAMES);
+const courtesies = wordSet(NAME_COURTESIES);
 const nameParticles = wordSet('al, el, ال');
 
 /** علي and "Will" are more often everyday words. */
@@ -19,6 +27,8 @@ export function isGivenName(word: Word): boolean {
 }
 
 function looksLikeName(word: Word): boolean {
+  // Folding makes Ali of the "on" in انا على الطريق.
+  if (word.typed === 'على') return false;
   return givenNames.has(word.text) || (CAPITALISED.test(word.typed) && !isKnownWord(word));
 }
 
@@ -47,6 +57,16 @@ export function findIntroduction(
   return announcedName(words, unexplained) ?? unannouncedName(words, unexplained);
 }
 
+/** Whether "I'm" or the like stands right before these words. */
+export function isIntroduced(words: Word[], { start }: Span): boolean {
+  const opener = phraseBefore(openers, words, start);
+  return opener !== null && opener !== 'signOff';
+}
+
+function standsApart(words: Word[], { start, end }: Span): boolean {
+  return [words[start - 1], words[end]].every((other) => !other || !hasLetters(other));
+}
+
 function announcedName(words: Word[], unexplained: Word[]): Match<string> | null {
   for (const { meaning, start, end } of findPhrases(openers, words)) {
     const first = words[end];
@@ -66,10 +86,9 @@ function unannouncedName(words: Word[], unexplained: Word[]): Match<string> | nu
     if (closer) return { ...name, end: closer.end };
 
     const [previous, next] = [words[start - 1], words[name.end]];
-    const standsApart = [previous, next].every((other) => !other || !hasLetters(other));
     const isSignature = previous !== undefined && next === undefined;
     const isInList = isGivenName(word) && next !== undefined && next.text !== '?';
-    if (standsApart && (isSignature || isInList)) return name;
+    if (standsApart(words, name) && (isSignature || isInList)) return name;
   }
   return null;
 }
@@ -79,5 +98,23 @@ export function findBareName(words: Word[], unexplained: Word[]): string | undef
   const start = unexplained.findIndex(
     (word) => givenNames.has(word.text) || (hasLetters(word) && !isFiller(word)),
   );
-  return nameAt(words, unexplained, start)?.meaning;
+  const first = words[start];
+  const name = first && canOpenName(first) && nameAt(words, unexplained, start);
+  if (!name) return undefined;
+
+  // A word left over from another answer has that answer beside it: "ballpark 200k".
+  const clauseStart = words.slice(0, start).findLastIndex(isClauseBreak) + 1;
+  const next = words[name.end];
+  const isWholeClause =
+    words.slice(clauseStart, start).every((word) => isFiller(word) || courtesies.has(word.text)) &&
+    (!next || isClauseBreak(next) || courtesies.has(next.text));
+  return isWholeClause ? name.meaning : undefined;
+}
+
+/** Taken as typed, since without its affixes many an Arabic name is an everyday word. */
+function canOpenName(word: Word): boolean {
+  const { text } = word;
+  return (
+    givenNames.has(text) || everydayNames.has(text) || !isKnownWord({ ...word, forms: [text] })
+  );
 }

@@ -69,7 +69,7 @@ export function findFigures(words: Word[], thisYear: number, isYearExpected: boo
     const lead = words.slice(Math.max(previousEnd, start - LABEL_REACH), start);
     const unitAfter = phraseAt(units, words, number.end);
     previousEnd = (unitAfter ?? number).end;
-    if (isDenied(words, number)) continue;
+    if (isDenied(words, number) || unitAfter?.meaning === 'ordinal') continue;
 
     const unit = unitAfter?.meaning ?? phraseBefore(units, lead, lead.length);
     const label = findPhrases(labels, lead).at(-1)?.meaning ?? (isYearExpected ? 'year' : null);

@@ -7,14 +7,14 @@ import type { Cue } from './data/cue';
 import { DETAIL_WORDS } from './data/cues';
 import { findingsIn, type Findings } from './findings';
 import { intentsOf } from './intents';
-import { findBareName } from './names';
+import { findBareName, isGivenName } from './names';
 import { isPlainOptOut } from './optOut';
 import { findPhrases, phraseTable } from './phrases';
 import { isKnownWord } from './spelling';
 import { asProperName, contentOf } from './words';
 
 const PHONE_NUMBER = /(?<![\d.,:/-])(?:\+|00?)[1-9][\d -]{7,}\d|\d{8,}/g;
-const LINK = /https?:\/\/\S+/gi;
+const LINK_OR_EMAIL = /https?:\/\/\S+|[\w.+-]{1,64}@[a-z][\w-]*\.[\w.]+/gi;
 
 const ASKING: Cue[] = ['question', 'detail', 'inStock', 'doYouOffer', 'price', 'where'];
 const PLEASANTRIES: Intent[] = ['greeting', 'thanks', 'yes'];
@@ -23,7 +23,7 @@ const LONGEST_UNLISTED_CAR = 30;
 const detailWords = phraseTable(DETAIL_WORDS);
 
 export function readText(message: string, expectation: Expectation, setting: Setting): Reading {
-  const text = toLatinDigits(message).replace(LINK, ' ');
+  const text = toLatinDigits(message).replace(LINK_OR_EMAIL, ' ');
   const withoutPhone = text.replace(PHONE_NUMBER, ',');
   const findings = findingsIn(withoutPhone, expectation, setting);
   const [job] = expectation.jobs;
@@ -62,8 +62,11 @@ function carsInAnswer({ cars, unexplained, stated }: Findings): NamedCar[] {
 
   const [car] = cars;
   if (car) return [{ ...car, model: typed }];
-  // With no make, it counts only if the customer gave the make earlier.
-  if (!stated.year) return [{ make: null, model: typed, whose: null }];
+  if (!stated.year) {
+    const answersOtherQuestion = Object.keys(stated).length > 0 || unexplained.some(isGivenName);
+    // With no make, it counts only if the customer gave the make earlier.
+    return answersOtherQuestion ? [] : [{ make: null, model: typed, whose: null }];
+  }
   return [
     {
       make: asProperName(rest.slice(0, 1)),

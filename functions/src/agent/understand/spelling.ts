@@ -20,6 +20,8 @@ const SHORTEST_WITH_ANY_SLIP = 8;
 const LONGEST_WORD = 20;
 /** One "salam" does not make the rest of an English sentence Arabic. */
 const ARABIZI_SHARE = 0.25;
+/** With a digit, one slip is another model: QX50, QX60. */
+const MENDABLE_NAME = /^\p{L}{3,20}$/u;
 const VOWELS = /[aeiouyاوي]/g;
 
 const keywords = [
@@ -57,6 +59,12 @@ export function withTyposMended(words: Word[]): Word[] {
       ? { ...word, forms: [...word.forms, ...mendingsOf(word)] }
       : word,
   );
+}
+
+/** Where few words can stand, as after a make, even a short word is safe to mend: "Nissan suny". */
+export function withAnySlipMended(word: Word): Word {
+  if (isKnownWord(word) || !MENDABLE_NAME.test(word.text)) return word;
+  return { ...word, forms: [...word.forms, ...keywordTree.fuzzyGet(word.text, 1).keys()] };
 }
 
 function keywordsNear(text: string): string[] {

@@ -88,7 +88,7 @@ export function isFiller(word: Pick<Word, 'text'>): boolean {
 
 /** Punctuation or "and", which Arabic joins to the next word. */
 export function isClauseBreak({ text }: Word): boolean {
-  return /^([.,!?؟،;]|and|but|then|و|وانا|وال.+)$/.test(text);
+  return /^([.,!?؟،;]|and|but|then|و|وانا|وال.+|وو.+)$/.test(text);
 }
 
 /** The words that say what a sentence is about. */

@@ -20,6 +20,8 @@ export type Cue =
   | 'when'
   /** Names a day and its time, or asks for a later day. */
   | 'planned'
+  /** Names a time, or a day other than today. */
+  | 'laterOn'
   /** A given name that the customer has not introduced as their own. */
   | 'colleagueName'
   | 'justAName'
@@ -39,7 +41,7 @@ export type Cue =
   | 'inValuation';
 
 /** It fits a message that has every cue of `all`, at least one of `any` and none of `unless`. */
-interface Rule {
+export interface Rule {
   all?: Cue[];
   any?: Cue[];
   unless?: Cue[];
@@ -53,3 +55,4 @@ export const BOOKING: Cue[] = ['book', 'appointment'];
 export const A_JOB: Cue[] = [...SELLING, 'serviceWork', 'book', 'buy', 'testDrive'];
 export const A_FACT: Cue[] = ['price', 'hours', 'address', 'where', 'detail'];
 export const FOR_A_CAR: Cue[] = [...A_JOB, 'vehicle', 'newOne'];
+export const ANYONE: Cue[] = ['staff', 'someone', 'colleagueName'];

@@ -24,13 +24,13 @@ export const PAST_TENSE = /^\p{L}{2,}([^e]ed|[^ا]ت)$/u;
 
 /** They only look as if they carried an affix: الاحد is Sunday, while احد is "someone". */
 export const WHOLE_WORDS = `breaks, tired, fired, used, booked, evening, being, sales, hazards,
-  called, passed, news,
+  called, passed, news, motors, parking,
   الاحد, واحد, وحده, الاثنين, الاتنين, الاربع, الاربعا, التلات, الثلاثا, الحد, الفين, الف, فين,
   وين, وقف, وقت, فلوس, ولا, بكم, بكره, بعدين, بدون, بنت, لسه, والله, فيه, فيها, الجمعه, الخميس,
   مساعده, حاليا, ممشي, ماشيه, عادي, ثانيه, ثاني, عطله, لبنان, بصراحه, بسعر, حوالي, حادث, ثلاثين,
   تلاتين, اربعين, خمسين, سبعين, ثمانين, تسعين, عشرين, ميتين, تامين, اسبوعين, يومين, واحده, الواحده,
   اليوم, الوقت, بيت, زيت, ليت, بوت, صوت, ولعت, وقفت, فصلت, فقدت, وايد, بنزين, بترول, بدل, لحد, فرع,
-  بكام, بلاش, ببلاش, هلا, حدود, نفس, وصل, فني, فحص, ولد, بابي, انتو, انتم`;
+  بكام, بلاش, ببلاش, هلا, حدود, نفس, وصل, فني, فحص, ولد, بابي, انتو, انتم, الهوا`;
 
 /** They deny what follows: "no accidents", "مو باترول". */
 export const DENIALS = `no, not, never, without, zero, dont, doesnt, didnt, isnt, wasnt, hasnt,
@@ -38,7 +38,8 @@ export const DENIALS = `no, not, never, without, zero, dont, doesnt, didnt, isnt
   cant, cannot, refuses, unable, fails, no longer, couldnt, wouldnt, aint, ma, mo, mob,
   ما, مو, مب, موب, مش, ليس, ليست, بدون, بلا, دون, من غير, ولا, مافي, مافيها, مفيش, مفيهاش,
   خاليه من, خالي من, لا اريد, لا يوجد, مابي, مابغى, مابدي, ما اقدر, بدل, بدال, بلاش, مهي, عيت, عيا,
-  رافضه, لم, معيي, معييه, معيه, رافض, ابت`;
+  رافضه, لم, معيي, معييه, معيه, رافض, ابت, مبقتش, مبقاش, مابقتش, معادتش, مرضيتش, مرضتش, ماعاد,
+  ماعم, ماني`;
 
 /** They may stand between a denial and what it denies: "never had an accident". */
 export const DENIAL_BRIDGES = `a, an, any, the, had, have, been, in, on, want, need, to, for, it,
@@ -46,7 +47,9 @@ export const DENIAL_BRIDGES = `a, an, any, the, had, have, been, in, on, want, n
   radya, radia,
   ابي, ابغي, ابغا, ابا, اريد, بدي, عايز, عاوز, محتاج, احتاج, فيها, فيه, عليها, اي, عندي, يوم, صار,
   لها, عم, عاد, عادت, راضي, راضيه, رضت, رضيت, طايع, طايعه, عايزه, قادر, قادره, اقدر, تعد, قاعد,
-  قاعده, ترضى, يرضى, بترضى, عارف, عارفه, قادرين, نقدر, قدرت, بقدر, فيني, رضى`;
+  قاعده, ترضى, يرضى, بترضى, عارف, عارفه, قادرين, نقدر, قدرت, بقدر, فيني, رضى, يبا, تبا, يبي, تبي,
+  تبغي, يبغي, طاع, طاعت, يطيع, تطيع, داير, دايره, بدها, بده, قابله, تقبل, يقبل, عاوزه, هي, هو,
+  رجعت, بقت, بقى`;
 
 /** They say nothing about the subject of a sentence. */
 export const FILLER_WORDS = `i, im, id, ive, ill, me, my, we, our, you, u, your, ur, it, its, this,
@@ -69,9 +72,12 @@ export const NOT_TYPOS = `manage, crush, crushed, cashed, stick, stack, struck, 
   compliant, dessert, contract, though, thought, think, thing, tired, tries, whole, prince, piece,
   thru, liked, loved, visited, noticed, checked, received, ordered, purchased, collected,
   delivered, listed, posted, advertised, imported, certified, approved, registered, insured,
-  required, needed, wanted, tinted, upgraded, modified, limited, extended,
+  required, needed, wanted, tinted, upgraded, modified, limited, extended, advise, advised, advice,
+  supervise, roughly, approx, approximately, around, maybe, probably, cash, white, black, silver,
+  grey, blue, reckon, guess, believe, suppose, ideally, preferably, reachable, commuter, commute,
   شفت, سمعت, لقيت, حبيت, شريت, اشتريت, استلمت, زرت, طلبت, سالت, قريت, عجبت, كنت, كانت, نزلت, وصلت,
-  وانيت, سبورت, تويت, الكويت, انترنت`;
+  وانيت, سبورت, تويت, الكويت, انترنت, موتورز, تقريبا, حوالي, كاش, نقدا, ابيض, اسود, فضي, رمادي,
+  ازرق, اظن, اعتقد, اتوقع, غالبا`;
 
 /** Arabic in Latin letters, besides the words of the Arabizi examples. */
 export const ARABIZI_WORDS = `ana, esmi, ismi, bokra, bukra, bacher, enaharda, momken, mumkin,

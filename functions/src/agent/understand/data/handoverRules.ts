@@ -1,24 +1,7 @@
 // Which cues, found together in one message, call for a person.
-import { A_JOB, BOOKING, FOR_A_CAR, SELLING, type Cue, type Rules } from './cue';
+import { A_JOB, ANYONE, FOR_A_CAR, SELLING, type Cue, type Rules } from './cue';
+import { EMERGENCY_LAST_RESORTS, EMERGENCY_RULES, TROUBLE } from './emergencyRules';
 
-const TROUBLE: Cue[] = ['breakdown', 'broken', 'halted', 'fails'];
-/** Nobody writes of these from the side of the road. */
-const UNHURRIED: Cue[] = [...SELLING, ...BOOKING, 'buy', 'planned', 'price', 'recurring'];
-const A_CARS_PAST: Cue[] = [...SELLING, 'yearAndFigure', 'longAgo'];
-const ASKING: Cue[] = ['question', 'want', 'detail', 'inStock'];
-const CALM: Cue[] = [
-  ...UNHURRIED,
-  ...ASKING,
-  'upkeep',
-  'minorPart',
-  'newOne',
-  'move',
-  'year',
-  'amount',
-  'thanks',
-  'inJob',
-];
-const ANYONE: Cue[] = ['staff', 'someone', 'colleagueName'];
 const OTHER_BUSINESS: Cue[] = [
   'inJob',
   'thanks',
@@ -32,30 +15,7 @@ const OTHER_BUSINESS: Cue[] = [
 ];
 
 export const HANDOVER_RULES: Rules = {
-  emergency: [
-    { all: ['danger'] },
-    { all: ['accident'], any: ['justNow', 'distress'] },
-    { all: ['accident'], unless: [...A_CARS_PAST, 'inValuation'] },
-    { all: ['accident'], unless: [...A_CARS_PAST, 'condition'] },
-    { all: ['breakdown'], unless: SELLING },
-    { all: ['rescue'], unless: [...SELLING, 'doYouOffer', 'forFree'] },
-    { all: ['broken'], unless: UNHURRIED },
-    { all: ['roadside'], any: [...TROUBLE, 'empty'], unless: [...SELLING, 'planned'] },
-    { all: ['distress'], any: [...TROUBLE, 'roadside', 'urgent'], unless: BOOKING },
-    { all: ['halted'], any: ['anyCar', 'vitalPart', 'occupant', 'urgent'], unless: UNHURRIED },
-    { all: ['fails'], any: ['anyCar', 'vitalPart', 'urgent'], unless: UNHURRIED },
-    { all: ['fuel'], any: ['leaks', 'empty'], unless: SELLING },
-    { all: ['vitalPart', 'empty'], unless: [...UNHURRIED, 'minorPart', 'want'] },
-    { all: ['heat', 'high'], unless: [...UNHURRIED, 'minorPart'] },
-    { all: ['airbag', 'deployed'], unless: [...A_CARS_PAST, 'minorPart'] },
-    { all: ['urgent'], any: ['roadside', 'help'], unless: [...A_JOB, 'appointment'] },
-    { all: ['distress'], any: ['anyCar', 'vitalPart'], unless: CALM },
-    { all: ['vitalPart', 'roadside'], unless: [...UNHURRIED, 'upkeep', 'detail', 'inJob'] },
-    { all: ['whereabouts'], any: [...TROUBLE, 'vitalPart', 'leaks'], unless: CALM },
-    { all: ['whereabouts', 'roadside'], any: ['vitalPart', 'fault'], unless: UNHURRIED },
-    // There is no end to the words for a wrecked tyre, while those for a worn one can be listed.
-    { all: ['vitalPart', 'strangeEvent'], unless: CALM },
-  ],
+  emergency: EMERGENCY_RULES,
   person: [
     { any: ['callMe', 'misunderstood'] },
     { all: ['human', 'want'] },
@@ -68,7 +28,8 @@ export const HANDOVER_RULES: Rules = {
     { all: ['talk'], any: ANYONE, unless: ['areYou', 'whoAreYou', 'later'] },
     { all: ['staff'], unless: ['areYou', 'whoAreYou', 'hearsay', 'praise', 'amount'] },
     { all: ['staff', 'want'], unless: [...FOR_A_CAR, 'amount', 'areYou'] },
-    { all: ['someone'], any: ['want', 'present'], unless: [...FOR_A_CAR, 'amount', 'areYou'] },
+    { all: ['someone', 'want'], unless: [...FOR_A_CAR, 'amount', 'areYou'] },
+    { all: ['someone', 'present'], unless: [...FOR_A_CAR, 'amount', 'areYou', 'laterOn'] },
     {
       all: ['talk'],
       any: ['premises', 'workshop'],
@@ -98,15 +59,9 @@ export const HANDOVER_RULES: Rules = {
 
 /** In a message that nothing else explains, one faint sign is enough: a person is the safe answer. */
 export const HANDOVER_LAST_RESORTS: Rules = {
-  emergency: [
-    { any: [...TROUBLE, 'distress'], unless: [...UNHURRIED, 'inJob', 'stop', 'bot', ...ANYONE] },
-    { all: ['roadside'], unless: [...ASKING, 'premises', 'workshop', 'inJob', 'alone'] },
-    { any: ['obstacle', 'justNow'], unless: [...CALM, 'later'] },
-    { all: ['strangeEvent'], any: ['anyCar', 'justNow', 'whereabouts'], unless: CALM },
-    { all: ['urgent'], unless: [...ASKING, 'inJob'] },
-  ],
+  emergency: EMERGENCY_LAST_RESORTS,
   person: [
-    { all: ['colleagueName'], unless: [...OTHER_BUSINESS, 'question', 'justAName'] },
+    { all: ['colleagueName'], unless: [...OTHER_BUSINESS, 'car', 'question', 'justAName'] },
     { any: ['someone', 'bot'], unless: OTHER_BUSINESS },
     { all: ['talk'], unless: [...OTHER_BUSINESS, 'question'] },
     { all: ['talk'], unless: [...OTHER_BUSINESS, 'unknownWord'] },
@@ -127,7 +82,7 @@ const ALARMS: Cue[] = ['danger', 'accident', 'rescue', ...TROUBLE];
 
 export const SOFTENERS: Softener[] = [
   // "Does the warranty cover a breakdown?"
-  { cue: 'supposing', softens: ALARMS, before: 4, after: 0, into: 'detail' },
+  { cue: 'supposing', softens: ALARMS, before: 6, after: 0, into: 'detail' },
   // "It caught fire years ago."
   { cue: 'longAgo', softens: ALARMS, before: 0, after: 3, into: 'condition' },
   // "The SOS button", "نظام تصادم"
@@ -139,7 +94,13 @@ export const SOFTENERS: Softener[] = [
     into: 'detail',
   },
   // "The window is stuck", "خرب المكيف"
-  { cue: 'minorPart', softens: ['broken', 'halted', 'fails'], before: 3, after: 1, into: 'fault' },
+  {
+    cue: 'minorPart',
+    softens: ['broken', 'halted', 'fails', 'immobile', 'heat'],
+    before: 3,
+    after: 1,
+    into: 'fault',
+  },
   // "I work as an accountant."
   { cue: 'iAm', softens: ['staff', 'someone'], before: 2, after: 0, into: 'harmless' },
   // "I'll talk to my wife."

@@ -8,8 +8,20 @@ export const NAME_OPENERS = {
   /** At the start of a message, any unknown word after these is a name. */
   likely: 'myself, معك, معاك, معكم, معاكم, وياك, وياكم, اخوك, اخوكم, اختك, اختكم',
   /** A name follows only if it looks like one: "I'm Sara", but not "I'm interested". */
-  possible: 'i am, im, this is, its, name, call me, under, regards, thanks, ana, انا, تحياتي',
+  possible: `i am, im, this is, its, name, call me, under, ana,
+    انا`,
+  /** The same, but the name may be the agent's: "thanks Noor". */
+  signOff: 'regards, thanks, تحياتي',
 };
+
+/** They may stand beside a name that was asked for: "sure Thandiwe thanks". */
+export const NAME_COURTESIES = `yes, yeah, sure, name, please, pls, thanks, thank, here, speaking,
+  نعم, ايوه, اكيد, تمام, شكرا, لو, معك, معاك`;
+
+/** Everyday words that open a name only when one was asked for. */
+export const EVERYDAY_NAMES = `mr, mrs, ms, dr, al, el, abu, may, april, june, jan, max, mark, prince,
+  sun, happy, lane, najm, hala,
+  ابو, بو, ام, خميس, جمعه, رمضان, عيد, صباح, فجر, نجم, مطر, زين, هلا, سيف, امل, حياه, صادق, غالي`;
 
 /** They follow a name: "Sara here". */
 export const NAME_CLOSERS = 'here, speaking, this side, معك, معاك, معكم, معاكم, وياك';
@@ -50,4 +62,4 @@ export const GIVEN_NAMES = `abu, umm, mohammed, mohamed, mohammad, muhammad, ahm
   عفراء, شمسه, امنه, حنان, منال, سناء, سعاد, نجلاء, دعاء, مروه, اميره, ديما, لين, جود, فرح, رغد,
   هيا, ميساء, وداد, عوض, هناء, هنادي, سلوى, نهى, نجوى, سحر, سمر, خلود, شذى, بثينه, علياء, اروى,
   عهود, بدريه, فوزيه, كريمه, صفاء, ولاء, شيماء, حمود, فالح, مفلح, ضاري, فلاح, عايض, مسفر, مهدي,
-  جعفر, عباس, حيدر, شعبان, فتحي, صبري, حمدي, لؤي, قصي, انور, اكرم, امجد, اياد, زيد, ليث`;
+  جعفر, عباس, حيدر, شعبان, فتحي, صبري, حمدي, لؤي, قصي, انور, اكرم, امجد, اياد, زيد, ليث, الطيب`;

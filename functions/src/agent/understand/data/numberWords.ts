@@ -52,6 +52,7 @@ export const UNITS = {
   miles: 'mile, mi, ميل, اميال',
   money: `aed, sar, sr, qar, kwd, kd, omr, bhd, egp, jod, dh, dhs, dirham, riyal, rial, dinar,
     درهم, دراهم, ريال, دينار, جنيه`,
+  ordinal: 'st, nd, rd, th',
   foreignMoney: '$, €, £, usd, dollar, euro, دولار, يورو',
 };
 

@@ -3,9 +3,12 @@
 /** With these, whom the customer wants need not be a known word: "I want to speak to Sara". */
 const SPEAK_WITH = `talk to, talk with, speak to, speak with, chat to, chat with, word with,
   through to, get hold of, speak 2, talk 2, discuss with, communicate with, conversation with,
-  in touch with, akalem, a7ki, e7ki, ahki, ehki, ehke,
-  احكي معكم, اتكلم معاكم, اكلم, احاكي, ارمس, اخاطب, مخاطبه, اتكلم مع, اتكلم ويا, اتحدث مع,
-  تحدث مع, تحدث الى, احكي مع, احجي ويا, اتواصل مع, اتفاهم مع`;
+  in touch with, akalem, a7ki, e7ki, ahki, ehki, ehke, with someone, with somebody,
+  with one of your, from someone, from somebody, by someone, past someone, ask someone,
+  ask somebody,
+  احكي معكم, اتكلم معاكم, اكلم, احاكي, ارمس, اخاطب, مخاطبه, اتكلم مع, اتكلم ويا, اتحدث مع, تحدث مع,
+  تحدث الى, احكي مع, احجي ويا, اتواصل مع, اتفاهم مع, مع احد, مع حد, مع حدا, ويا حد, ويا احد,
+  اسال احد, اسال حد`;
 
 export const PERSON_CUES = {
   human: `human, human being, living being, living person, living soul, real person, actual person,
@@ -50,7 +53,9 @@ export const PERSON_CUES = {
   iAm: 'im a, im an, i am a, i am an, im the, i am the, work as, as a, وظيفتي',
   hearsay: 'said, told me, mentioned, recommended, قال, قالت, قالي, قاللي, خبرني, نصحني',
   praise: `are great, was great, were great, the best, helpful, amazing, wonderful, well done,
-    احسن ناس, ما شاء الله, ماشاء الله, كفو, محترم, ذوق, بيض الله وجهك`,
+    nice, beautiful, love, happy,
+    احسن ناس, ما شاء الله, ماشاء الله, كفو, محترم, ذوق, بيض الله وجهك, عجبتني, عاجبتني, عاجبني,
+    عجبني, روعه, تحفه, حلوه, مبسوط, مرتاح`,
   speakWith: SPEAK_WITH,
   talk: `${SPEAK_WITH}, talk, speak, spk, chat, chatting, contact, reach, connect, transfer,
     transferred, put me, put on, pass, hand me, hand over, handover, take over, step in, get me,
@@ -80,7 +85,7 @@ export const PERSON_CUES = {
     يكلمني`,
   /** Asks whether someone is at their desk. */
   present: `around, online, there, available, in today, working today, reading,
-    موجود, متواجد, مداوم, فاضي, صاحي, هنا, هون, اونلاين`,
+    موجود, متواجد, مداوم, فاضي, صاحي, هنا, هون, اونلاين, القى, الاقي, هلاقي, بلاقي, احصل`,
   bot: `bot, chatbot, robot, robotic, machine, ai, computer, software, automated, automation,
     automatically, automatic reply, automatic replies, automatic message, automatic answer,
     automatic response, auto reply, auto replies, autoreply, autoresponder, canned, script,

@@ -59,7 +59,15 @@ export const RULES: Rules = {
     },
   ],
 
-  hours: [{ all: ['hours'], unless: ['budget'] }],
+  hours: [
+    { all: ['hours'], unless: ['budget'] },
+    // "Will anyone be there at 9 on Saturday?"
+    {
+      all: ['someone', 'laterOn'],
+      any: ['premises', 'workshop', 'present', 'inStock', 'question'],
+      unless: [...A_JOB, 'talk', 'want'],
+    },
+  ],
   address: [
     { all: ['address'] },
     { all: ['premises', 'roadside'], unless: ['car'] },
@@ -139,12 +147,14 @@ export const LAST_RESORTS: Rules = {
 
 /** What a cue turns into after a denial: "won't start", "no accidents". Any other stays as it is. */
 export const WHEN_DENIED: Partial<Record<Cue, Cue>> = {
+  starts: 'immobile',
   runs: 'fails',
   yes: 'no',
   okay: 'no',
   move: 'harmless',
   cancel: 'harmless',
   accident: 'harmless',
+  breakdown: 'harmless',
   danger: 'harmless',
   urgent: 'harmless',
   complaint: 'harmless',

@@ -24,7 +24,7 @@ export const SERVICE_WORDS: Record<(typeof SERVICE_TYPES)[number], string> = {
     مساحات, مساعدات, بواجي, رديتر, شكمان, طقطقه, عطل, ظبط, اظبط, تحمى, ترجف, يرج`,
   inspection: `inspection, inspect, inspected, check up, checkup, checked, health check, check my,
     general check, diagnostic, diagnosis, look at my, fa7s, kashf, a check,
-    فحص, افحص, تفحصون, يفحص, تشييك, اشيك, تشيكون, يشيك, كشف, اكشف`,
+    فحص, افحص, تفحصون, يفحص, تشييك, اشيك, تشيكون, يشيك, كشف, اكشف, يبص على, يكشف`,
   routine: `service, servicing, serviced, maintenance, tune up, routine, seyana, siyana, syana,
     seyanah, siyaneh, sianeh,
     صيانه, سيرفس, سرفيس, سيرفيس, سرفس, دوريه`,

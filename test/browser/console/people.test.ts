@@ -35,6 +35,28 @@ it('deactivates a person after asking', async () => {
   expect(await row('Sara Khalil').textContent()).toContain('Deactivated');
 });
 
+it('corrects a mistyped address', async () => {
+  const { button, field, save, row, company } = await aSignedInConsole();
+  const corrected = `sara.khalil@${company.tenantId}.example`;
+
+  await button('Edit Sara Khalil').click();
+  await field('Work email').fill(corrected);
+  await save();
+
+  expect(await row('Sara Khalil').textContent()).toContain(corrected);
+});
+
+it('asks an administrator who changed their own address to sign in again', async () => {
+  const { page, button, field, save, company } = await aSignedInConsole();
+
+  await button('Edit Huda Rahman').click();
+  await field('Work email').fill(`huda.rahman@${company.tenantId}.example`);
+  await save();
+
+  await button('Send code').waitFor();
+  expect(await page.getByText('Sara Khalil').count()).toBe(0);
+});
+
 it('says why the last administrator cannot leave', async () => {
   const { button, answer, question } = await aSignedInConsole();
 

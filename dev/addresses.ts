@@ -19,10 +19,6 @@ export const DESK_URL = `http://${LOOPBACK}:${BACKEND_PORTS.desk}`;
 export const PREVIEW_URL = `http://${LOOPBACK}:${EXPO_PORTS.preview}`;
 
 /** A function answers at this address, a slash and its name. */
-export function functionsUrlAt(host: string): string {
-  return `http://${host}:${BACKEND_PORTS.functions}/${PROJECT_ID}/${REGION}`;
-}
-
-export const FUNCTIONS_URL = functionsUrlAt(LOOPBACK);
+export const FUNCTIONS_URL = `http://${LOOPBACK}:${BACKEND_PORTS.functions}/${PROJECT_ID}/${REGION}`;
 export const WEBHOOK_URL = `${FUNCTIONS_URL}/whatsappWebhook`;
 export const WEB_URL = `${FUNCTIONS_URL}/web`;

@@ -64,7 +64,7 @@ export function openPeriodsOn(schedule: Schedule, date: string): OpenPeriod[] {
 }
 
 /** Each stretch of opening that ends after `from`, in order. The first may already be running. */
-export function* openPeriods(schedule: Schedule, from: Date): Generator<OpenPeriod, undefined> {
+function* openPeriods(schedule: Schedule, from: Date): Generator<OpenPeriod, undefined> {
   const today = localDate(from, schedule.timeZone);
   // Starts a day back, as yesterday's late shift may still be running.
   for (let day = -1; day <= LOOK_AHEAD_DAYS; day += 1) {

@@ -2,14 +2,13 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import type { Conversation } from '../../../domain/conversation';
-import { localDate } from '../../../domain/localTime';
 import type { Message } from '../../../domain/message';
 import type { Outcome } from '../../../domain/outcome';
 import { paths } from '../../../domain/paths';
-import { readLocation } from '../company';
 import { readConversation } from '../conversations/store';
 import { once } from '../once';
 import type { Server } from '../server';
+import { dateAtLocationOf } from './locationDate';
 
 const COUNTER_OF = { lead: 'leads', appointment: 'appointments', valuation: 'valuations' } as const;
 
@@ -52,8 +51,7 @@ async function countOnce(
   increments: object,
 ): Promise<void> {
   const { tenantId, locationId } = conversation;
-  const { timeZone } = await readLocation(server, conversation);
-  const date = localDate(at, timeZone);
+  const date = await dateAtLocationOf(server, conversation, at);
   const day = {
     locationId,
     date,

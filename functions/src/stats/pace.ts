@@ -4,11 +4,11 @@ import { z } from 'zod';
 
 import { SECOND_MS } from '../../../domain/durations';
 import { parseDocument } from '../../../domain/fields';
-import { localDate } from '../../../domain/localTime';
 import { messageSchema, type Message } from '../../../domain/message';
 import { paths, type ChatKey, type UserKey } from '../../../domain/paths';
-import { readActiveUser, readLocation } from '../company';
+import { readActiveUser } from '../company';
 import type { Server } from '../server';
+import { dateAtLocationOf } from './locationDate';
 import { median } from './median';
 
 const tallySchema = z
@@ -69,7 +69,7 @@ async function changeTally(
 ): Promise<void> {
   const user = await readActiveUser(server, key);
   if (!user) return;
-  const date = localDate(at, (await readLocation(server, user)).timeZone);
+  const date = await dateAtLocationOf(server, user, at);
   const ref = server.db.doc(paths.userPace(key, date));
 
   await server.db.runTransaction(async (transaction) => {

@@ -57,6 +57,14 @@ describe('a reply', () => {
     expect(await reply({ body: 'م'.repeat(4097) })).toBe('refused');
   });
 
+  it('is refused with a caption over 1,024 characters', async () => {
+    const photo = (id: string, length: number) =>
+      reply({ id, imageUrl: `/media/dune/held/${id}`, body: 'a'.repeat(length) });
+
+    expect(await photo('short', 1024)).toBe('allowed');
+    expect(await photo('long', 1025)).toBe('refused');
+  });
+
   it('is refused the second time', async () => {
     expect(await reply({ id: 'once' })).toBe('allowed');
     expect(await reply({ id: 'once' })).toBe('refused');

@@ -8,7 +8,7 @@ import { summaryOf } from './run/summary';
 
 const FULL_SIZE = {
   chats: 200,
-  chatsAtOnce: 20,
+  chatsAtOnce: 25,
   fewestMessages: 5000,
   workers: 3,
   kills: 10,

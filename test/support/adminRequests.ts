@@ -23,7 +23,7 @@ export async function everyRequestAbout(company: Company) {
   };
   return Object.entries({
     readSetUp: {},
-    listPeople: {},
+    listPeople: { after: userId },
     checkAddresses: { emails: ['omar@dune.example'] },
     importPeople: { people: [aNewPerson()] },
     addPerson: { person: aNewPerson({ email: 'lina@dune.example' }) },
@@ -50,7 +50,10 @@ export async function everyRequestAbout(company: Company) {
     deleteReply: { replyId: 'checking' },
     syncTemplates: {},
     saveReactivation: { reactivation: null },
-    listOutcomes: { filter: { locationId: 'dubai', ...days } },
+    listOutcomes: {
+      filter: { locationId: 'dubai', ...days },
+      after: { createdAt: '2027-01-31T00:00:00Z', id: outcomeId },
+    },
     markOutcomeDone: { outcomeId },
     eraseCustomer: { conversationId },
   }).map(([action, fields]) => ({ action, ...fields, tenantId: company.tenantId }));

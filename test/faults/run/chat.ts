@@ -91,7 +91,7 @@ export async function playChat(world: World, dealer: Dealer, number: number) {
   const conversationId = await stage.until(findConversationId);
   const holder = await takeOver(conversationId);
   for (let round = 0; round < ROUNDS_WITH_STAFF; round++) {
-    for (let burst = dice.between(1, 2); burst > 0; burst--) await askSomething();
+    for (let burst = dice.between(1, 3); burst > 0; burst--) await askSomething();
     await think();
     await reply(holder, conversationId);
   }

@@ -20,8 +20,8 @@ import { aStage, type Plan, type Stage } from './stage';
 import { triggersOn } from './triggers';
 import { startWorkers } from './workers';
 
-const TRIGGERS_EVERY_MS = 150;
-const SWEEP_EVERY_MS = 2000;
+const TRIGGERS_EVERY_MS = 300;
+const SWEEP_EVERY_MS = 3000;
 
 /** At the end the clock jumps this often, each time past every claim, backoff and grace. */
 const LAST_SWEEPS = 6;

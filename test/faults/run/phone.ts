@@ -60,8 +60,16 @@ export async function aPhone(stage: Stage, user: User) {
       retryAfterMs: RETRY_AFTER_MS,
     });
     const stop = worker.start();
-    const kill = () => Promise.all([stop(), cache.close('copies'), deleteApp(firebase)]);
-    return { outbox: outbox.getState, drain: worker.drain, kill };
+    const death = Promise.withResolvers<false>();
+    return {
+      outbox: outbox.getState,
+      drain: (chatId: string) => Promise.race([worker.drain(chatId), death.promise]),
+      kill() {
+        stop();
+        death.resolve(false);
+        return Promise.all([cache.close('copies'), deleteApp(firebase)]);
+      },
+    };
   }
 
   let app = launch();

@@ -9,6 +9,9 @@ import { takingTurns } from './turns';
 
 const TIMING = { timeoutMs: 2000, backoffMs: [10, 40, 160, 640, 2560] };
 
+// Firestore's client takes a stack trace at each call, and mapping them all is slow.
+process.setSourceMapsEnabled(false);
+
 const [projectId, baseUrl] = process.argv.slice(2);
 let aheadMs = 0;
 let isFrozen = false;

@@ -25,9 +25,10 @@ import { ThreadView } from '../views/ThreadView';
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const { t } = useTranslation();
   const { conversationId } = route.params;
-  // Both start here, so that a chat opened from a push waits for one round trip and not two.
-  const conversation = useConversation(conversationId);
+  // Firestore sends the first new listener alone, and the rest a round trip later. The tapped row
+  // has given us the conversation, so the messages go first.
   const thread = useThread(conversationId);
+  const conversation = useConversation(conversationId);
   useMarkRead(thread.rows && conversation.data);
 
   const { stop: stopVoiceNote } = useVoiceStore().getState();

@@ -1,6 +1,10 @@
 import express from 'express';
 
-const options = { limit: '32mb', verify: (request, _response, body) => (request.rawBody = body) };
+const options = {
+  limit: '32mb',
+  verify: (request: object, _response: object, rawBody: Buffer) =>
+    Object.assign(request, { rawBody }),
+};
 
 /** Parse a body as Cloud Functions does before a handler sees the request. */
 export const bodyParsers = [

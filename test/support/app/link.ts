@@ -7,7 +7,7 @@ import { BACKEND_PORTS, LOOPBACK } from '../../../dev/addresses';
 /** `silent` swallows everything. `oneWay` lets requests through, and loses their answers. */
 type LinkState = 'open' | 'cut' | 'silent' | 'oneWay';
 
-export async function openLink() {
+export async function openLink(ports = BACKEND_PORTS) {
   const servers: Server[] = [];
   const sockets = new Set<Socket>();
   let state: LinkState = 'open';
@@ -38,9 +38,9 @@ export async function openLink() {
 
   return {
     ports: {
-      auth: await relayTo(BACKEND_PORTS.auth),
-      firestore: await relayTo(BACKEND_PORTS.firestore),
-      functions: await relayTo(BACKEND_PORTS.functions),
+      auth: await relayTo(ports.auth),
+      firestore: await relayTo(ports.firestore),
+      functions: await relayTo(ports.functions),
     },
     set(next: LinkState) {
       // A connection that has lost bytes cannot carry on.

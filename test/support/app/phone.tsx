@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand';
 
 import { App } from '../../../App';
+import { PROJECT_ID } from '../../../dev/addresses';
 import {
   connectEmulators,
   emulatorSettings,
@@ -30,6 +31,9 @@ interface PhoneFacts {
   language?: Language;
   /** Replaces stand-ins. It is called at each launch. */
   services?: (server: Server) => Partial<Services>;
+  /** For a back end other than the running one. */
+  ports?: Parameters<typeof openLink>[0];
+  projectId?: string;
 }
 
 const toSwitchOff: (() => Promise<void>)[] = [];
@@ -39,8 +43,13 @@ afterEach(async () => {
 });
 
 /** A phone with the app installed and not yet started. One phone runs at a time. */
-export async function aPhone({ language = 'en', services: replace }: PhoneFacts = {}) {
-  const link = await openLink();
+export async function aPhone({
+  language = 'en',
+  services: replace,
+  ports,
+  projectId = PROJECT_ID,
+}: PhoneFacts = {}) {
+  const link = await openLink(ports);
   const online = createStore<boolean>(() => true);
   const keychain = aKeychain();
   const hardware = {
@@ -61,8 +70,9 @@ export async function aPhone({ language = 'en', services: replace }: PhoneFacts 
 
   function connectServices(): Services {
     const settings = emulatorSettings(link.ports);
+    const firebase = { ...settings.firebase, projectId };
     const server = {
-      backend: connectBackend(settings, securePersistence(keychain)),
+      backend: connectBackend({ ...settings, firebase }, securePersistence(keychain)),
       webUrl: settings.webUrl,
     };
     connectEmulators(server.backend, link.ports);

@@ -6,6 +6,7 @@ const intentsIn = (text: string) =>
 
 it.each([
   ['I need a tow', 'does the warranty cover a tow'],
+  ['el sayara shabbat feha nar', 'ahlan ya shabab, 3andi so2al'],
   ['SOS', 'is there an SOS button'],
   ['it caught fire', 'it caught fire years ago'],
   ['the throttle is stuck', 'the sunroof is stuck'],

@@ -67,7 +67,8 @@ export const FILLER_WORDS = `i, im, id, ive, ill, me, my, we, our, you, u, your,
   سيارات, السيارات, جديد, جديده, الجديد, الجديده, حق, مال, توفرون, تقدمون`;
 
 /** Everyday words that would pass for a mistyped keyword, or for news of a mishap. */
-export const NOT_TYPOS = `manage, crush, crushed, cashed, stick, stack, struck, smoker, broker,
+export const NOT_TYPOS = `shabab, jamaa, jama3a, akhi, akhoy, ustaz, habibi, 7abibi,
+  manage, crush, crushed, cashed, stick, stack, struck, smoker, broker,
   stuff, stiff, stream, starring, staring, stating, quite, quiet, fired, record, recover, operate,
   compliant, dessert, contract, though, thought, think, thing, tired, tries, whole, prince, piece,
   thru, liked, loved, visited, noticed, checked, received, ordered, purchased, collected,

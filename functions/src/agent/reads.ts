@@ -1,14 +1,19 @@
 // What the agent reads from the database. Notes are never among it.
 import type { Query } from 'firebase-admin/firestore';
 
-import type { Location } from '../../../domain/company';
+import {
+  agentFactsSchema,
+  locationSchema,
+  tenantSchema,
+  type Location,
+} from '../../../domain/company';
 import { chatKeyOf, type Conversation } from '../../../domain/conversation';
 import { parseDocument } from '../../../domain/fields';
 import { addDays, localDate } from '../../../domain/localTime';
 import { inThreadOrder, messageSchema, type Message } from '../../../domain/message';
 import { paths } from '../../../domain/paths';
-import { readAgentFacts, readLocation, readTenant } from '../company';
 import { freeSlotsOn } from '../outcomes/slots';
+import { readTogether } from '../readTogether';
 import type { Server } from '../server';
 import type { Setting } from './dialogue';
 
@@ -17,12 +22,18 @@ const MOST_UNANSWERED = 30;
 const DIARY_DAYS = 30;
 
 export async function readSetting(server: Server, conversation: Conversation): Promise<Setting> {
-  const [tenant, location, facts] = await Promise.all([
-    readTenant(server, conversation.tenantId),
-    readLocation(server, conversation),
-    readAgentFacts(server, conversation.tenantId),
+  const { tenantId, locationId } = conversation;
+  const [tenant, location, facts] = await readTogether(server, [
+    paths.tenant(tenantId),
+    paths.location(tenantId, locationId),
+    paths.agentFacts(tenantId),
   ]);
-  return { tenant, location, facts, now: server.now() };
+  return {
+    tenant: parseDocument(tenantSchema, tenant),
+    location: parseDocument(locationSchema, location),
+    facts: parseDocument(agentFactsSchema, facts),
+    now: server.now(),
+  };
 }
 
 /** Oldest first. */

@@ -2,13 +2,15 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { conversationSchema, type Conversation } from '../../../domain/conversation';
+import { parseDocument } from '../../../domain/fields';
 import { detectLanguage, type Language } from '../../../domain/language';
 import { paths, type ChatKey } from '../../../domain/paths';
 import { afterCustomerMessage } from '../../../domain/waiting';
 import { readActiveUser } from '../company';
+import { readTogether } from '../readTogether';
 import type { Server } from '../server';
 import { saveCustomer, type Customer } from './customer';
-import { addMessage, readConversation, saveChange, type NewMessage } from './store';
+import { addMessage, saveChange, type NewMessage } from './store';
 
 export interface Incoming {
   chat: ChatKey;
@@ -29,11 +31,13 @@ export async function storeCustomerMessage(
   incoming: Incoming,
 ): Promise<'stored' | 'duplicate'> {
   const { chat } = incoming;
-  const [existing, stored] = await Promise.all([
-    readConversation(server, chat, transaction),
-    transaction.get(server.db.doc(paths.message({ ...chat, messageId: incoming.message.id }))),
-  ]);
-  if (stored.exists) return 'duplicate';
+  const wanted = [
+    paths.conversation(chat),
+    paths.message({ ...chat, messageId: incoming.message.id }),
+  ] as const;
+  const [storedChat, storedMessage] = await readTogether(server, wanted, transaction);
+  if (storedMessage.exists) return 'duplicate';
+  const existing = storedChat.exists ? parseDocument(conversationSchema, storedChat) : null;
 
   const outreacher = existing?.reachedOutBy
     ? await readActiveUser(server, { ...chat, userId: existing.reachedOutBy }, transaction)

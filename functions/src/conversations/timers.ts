@@ -12,7 +12,6 @@ import {
 import { addMs, MINUTE_MS } from '../../../domain/durations';
 import { parseDocument } from '../../../domain/fields';
 import { CLOSE_AFTER_MS, closeIfQuiet } from '../../../domain/ownership';
-import { paths } from '../../../domain/paths';
 import { isOverdue } from '../../../domain/waiting';
 import { takeAgentTurn } from '../agent/turn';
 import { readLocation } from '../company';

@@ -50,7 +50,7 @@ module.exports = defineConfig([
     extends: [typescript.configs.recommendedTypeChecked],
     languageOptions: {
       parserOptions: {
-        project: ['./tsconfig.node.json', './tsconfig.json', './tsconfig.web.json'],
+        project: ['./tsconfig.node.json', './tsconfig.json', './tsconfig.browser.json'],
         tsconfigRootDir: __dirname,
       },
     },

@@ -1,6 +1,6 @@
 // Random days in one chat, played through the real rules and checked against a plain account of
 // who is still waiting.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { aConversation, aLocation, aMessage, NOW } from '../test/support/builders';
 import { addMs, MINUTE_MS } from './durations';

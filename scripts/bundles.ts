@@ -10,7 +10,7 @@ export const forBrowsers: BuildOptions = {
   minify: true,
   charset: 'utf8',
   target: 'es2022',
-  tsconfig: 'tsconfig.web.json',
+  tsconfig: 'tsconfig.browser.json',
   loader: { '.ttf': 'file', '.woff2': 'file', '.html': 'copy' },
 };
 

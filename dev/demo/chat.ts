@@ -9,6 +9,7 @@ import {
   type HandoverReason,
 } from '../../domain/conversation';
 import { addMs, MINUTE_MS, SECOND_MS } from '../../domain/durations';
+import type { Message } from '../../domain/message';
 import type { OutcomeDetails } from '../../domain/outcome';
 import {
   CLOSE_AFTER_MS,
@@ -94,7 +95,7 @@ function play(
   conversation: Conversation,
   step: Step,
 ): Change {
-  const add = (message: NewMessage) =>
+  const add = (message: NewMessage): Message =>
     addMessage(store, transaction, conversation, { deliveryState: 'delivered', ...message });
 
   if ('customer' in step) {

@@ -12,6 +12,7 @@ export interface DemoTenant {
 
 /** A message on the customer's phone, as JSON carries it. */
 export interface Bubble {
+  /** WhatsApp's id, by which the customer quotes, reacts, edits and deletes. */
   id: string;
   from: 'customer' | 'business';
   kind: string;
@@ -23,6 +24,7 @@ export interface Bubble {
   reaction?: string;
   edited?: boolean;
   deleted?: boolean;
+  /** The other side has read it. */
   read?: boolean;
 }
 

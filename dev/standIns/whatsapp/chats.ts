@@ -1,23 +1,11 @@
 // What each customer's phone shows of their chat with a business number.
-import type { Choice } from '../../../domain/message';
+import type { Bubble as ShownBubble } from '../../desk/contract';
 import type { CustomerAct } from './customerActs';
 import { digitsOf, type WhatsAppCustomer } from './webhooks';
 
-export interface Bubble {
-  /** WhatsApp's id, by which the customer quotes, reacts, edits and deletes. */
-  id: string;
-  from: 'customer' | 'business';
+export interface Bubble extends Omit<ShownBubble, 'at'> {
   kind: CustomerAct['kind'] | 'buttons' | 'list' | 'template';
-  text: string;
   at: Date;
-  mediaId?: string | null;
-  choices?: Choice[];
-  quote?: string;
-  reaction?: string;
-  edited?: boolean;
-  deleted?: boolean;
-  /** The other side has read it. */
-  read?: boolean;
   /** What the business asked to have back in this message's receipts. */
   tracking?: string;
 }

@@ -10,7 +10,7 @@ export async function atLeastOnce(
   repeats: Fault,
   deliver: () => Promise<unknown>,
 ) {
-  const later = () => stage.pause(dice.between(0, LONGEST_DELAY_MS)).then(deliver);
+  const later = () => stage.holdUp(dice.between(0, LONGEST_DELAY_MS)).then(deliver);
   if (dice.chance(stage.plan.faultRate)) stage.meanwhile(later().then(() => stage.count(repeats)));
   if (dice.chance(stage.plan.faultRate)) stage.meanwhile(later());
   else await deliver();

@@ -23,6 +23,9 @@ import { startWorkers } from './workers';
 const TRIGGERS_EVERY_MS = 300;
 const SWEEP_EVERY_MS = 3000;
 
+/** A receipt can race its own send, or come after that has timed out. */
+const RECEIPT_DELAYS_MS = [0, 4000];
+
 /** At the end the clock jumps this often, each time past every claim, backoff and grace. */
 const LAST_SWEEPS = 6;
 const JUMP_MS = 5 * MINUTE_MS;
@@ -56,17 +59,18 @@ async function playAndSettle(world: World, dealers: Dealer[]) {
   const { stage, workers, meta } = world;
   const triggers = triggersOn(stage, workers);
   const dice = diceFor(stage.plan.seed, 'receipts');
-  let isPlaying = true;
 
   function postReceipts() {
+    const delayMs = dice.pick(RECEIPT_DELAYS_MS);
     for (const receipt of meta.receipts.take()) {
       const post = () => workers.call((url) => postWebhook(`${url}/whatsappWebhook`, receipt));
-      stage.meanwhile(atLeastOnce(stage, dice, 'webhooks repeated', post));
+      const deliver = () => atLeastOnce(stage, dice, 'webhooks repeated', post);
+      stage.meanwhile(stage.holdUp(delayMs).then(deliver));
     }
   }
 
   async function whilePlaying(job: () => unknown, everyMs: number) {
-    while (isPlaying) await stage.pause(everyMs).then(job);
+    while (stage.isPlaying()) await stage.pause(everyMs).then(job);
   }
 
   async function settle() {
@@ -81,7 +85,7 @@ async function playAndSettle(world: World, dealers: Dealer[]) {
   stage.meanwhile(whilePlaying(triggers.fireRecent, TRIGGERS_EVERY_MS));
   stage.meanwhile(whilePlaying(() => stage.meanwhile(triggers.sweep()), SWEEP_EVERY_MS));
   const played = await playChats(world, dealers);
-  isPlaying = false;
+  stage.stopPlaying();
 
   await settle();
   for (let sweeps = 0; sweeps < LAST_SWEEPS; sweeps++) {

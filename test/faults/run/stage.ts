@@ -43,6 +43,7 @@ export function aStage(plan: Plan) {
   const ending = new AbortController();
   const signal = AbortSignal.any([ending.signal, AbortSignal.timeout(plan.deadlineMs)]);
   setMaxListeners(Infinity, signal);
+  let isPlaying = true;
 
   /** Every loop pauses here, so all of them stop when the run ends. */
   const pause = (ms: number) => sleep(ms, undefined, { signal });
@@ -55,6 +56,10 @@ export function aStage(plan: Plan) {
     signal,
     pause,
     count: (fault: Fault, times = 1) => (faults[fault] += times),
+    isPlaying: () => isPlaying,
+    stopPlaying: () => (isPlaying = false),
+    /** A delay that is a fault. Once the chats are over, it would only make the run longer. */
+    holdUp: (ms: number) => pause(isPlaying ? ms : 0),
     end: () => ending.abort(),
     isIdle: () => underWay.size === 0,
 

@@ -120,19 +120,34 @@ it("does not take a gateway's error for a refusal", async () => {
   expect(await replies()).toMatchObject([{ failure: 'maybe_sent' }]);
 });
 
-it('gives up on a reply whose worker died, and sends the one behind it', async () => {
-  const channel = await aChannelWithQuestion();
-  jest.spyOn(channel.server.whatsapp, 'send').mockRejectedValueOnce(new Error('The worker died'));
-  await expect(channel.reply({ body: 'One' })).rejects.toThrow('The worker died');
-  await channel.reply({ body: 'Two' });
+describe('a reply whose worker died', () => {
+  async function afterDeath() {
+    const channel = await aChannelWithQuestion();
+    jest.spyOn(channel.server.whatsapp, 'send').mockRejectedValueOnce(new Error('The worker died'));
+    await expect(channel.reply({ body: 'One' })).rejects.toThrow('The worker died');
+    await channel.reply({ body: 'Two' });
+    return channel;
+  }
 
-  await sweepAfter(channel, 3);
+  it('holds back the one behind it until its claim is two minutes old', async () => {
+    const channel = await afterDeath();
 
-  expect(await channel.replies()).toMatchObject([
-    { failure: 'maybe_sent' },
-    { deliveryState: 'sent' },
-  ]);
-  expect(channel.onHerPhone()).toMatchObject([{ text: 'Two' }]);
+    await sweepAfter(channel, 1.99);
+
+    expect(channel.onHerPhone()).toEqual([]);
+  });
+
+  it('is given up then, and the one behind it is sent', async () => {
+    const channel = await afterDeath();
+
+    await sweepAfter(channel, 2);
+
+    expect(await channel.replies()).toMatchObject([
+      { failure: 'maybe_sent' },
+      { deliveryState: 'sent' },
+    ]);
+    expect(channel.onHerPhone()).toMatchObject([{ text: 'Two' }]);
+  });
 });
 
 describe("the number's problem", () => {

@@ -13,7 +13,11 @@ const firestoreTimestamp = z.custom<{ toDate(): Date }>(
 export const instantSchema = z.union([
   firestoreTimestamp.transform((timestamp) => timestamp.toDate()),
   z.date(),
-  z.iso.datetime({ offset: true }).transform((text) => new Date(text)),
+  // Years 1000 to 2999, well inside what Firestore can store.
+  z.iso
+    .datetime({ offset: true })
+    .regex(/^[12]/)
+    .transform((text) => new Date(text)),
 ]);
 
 /** Safe as one segment of a Firestore path or a URL. Firestore reserves ids that start with `__`. */

@@ -26,8 +26,11 @@ beforeEach(async () => {
 // The server's sweep goes through every company, and could not read these either.
 afterEach(() => live.db.recursiveDelete(live.db.collection(paths.conversations(company.tenantId))));
 
-const makeUnreadable = (chat) =>
-  live.db.doc(paths.conversation(chatKeyOf(chat))).update(FROM_A_NEWER_SERVER);
+/** It has no messages, as their triggers could not read it either. */
+async function addUnreadableChat() {
+  const chat = await company.addChat({ steps: [] });
+  await live.db.doc(paths.conversation(chatKeyOf(chat))).update(FROM_A_NEWER_SERVER);
+}
 
 describe('an inbox that the server refuses', () => {
   const { inboxSource } = inboxApi;
@@ -62,7 +65,7 @@ describe('an inbox that the server refuses', () => {
 
 describe('a chat that cannot be read', () => {
   it('is owned up to, in place of saying that all is handled', async () => {
-    await makeUnreadable(await company.addChat());
+    await addUnreadableChat();
 
     await launchAtInbox(company.sara);
 
@@ -71,7 +74,7 @@ describe('a chat that cannot be read', () => {
   });
 
   it('does not hide the next page', async () => {
-    await makeUnreadable(await company.addChat({ minutesAgo: 1 }));
+    await addUnreadableChat();
     await Promise.all(
       Array.from({ length: PAGE_SIZE - 1 }, () => company.addChat({ minutesAgo: 5 })),
     );

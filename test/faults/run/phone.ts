@@ -60,13 +60,14 @@ export async function aPhone(stage: Stage, user: User) {
       retryAfterMs: RETRY_AFTER_MS,
     });
     const stop = worker.start();
-    const death = Promise.withResolvers<false>();
+    let die: () => void;
+    const death = new Promise<false>((resolve) => (die = () => resolve(false)));
     return {
       outbox: outbox.getState,
-      drain: (chatId: string) => Promise.race([worker.drain(chatId), death.promise]),
+      drain: (chatId: string) => Promise.race([worker.drain(chatId), death]),
       kill() {
         stop();
-        death.resolve(false);
+        die();
         return Promise.all([cache.close('copies'), deleteApp(firebase)]);
       },
     };

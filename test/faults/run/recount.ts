@@ -7,7 +7,8 @@ import type { Chat } from './evidence';
 
 /** Each fact belongs to the document at its `path`, and `sum` turns them into that document. */
 function tally(facts: { path: string }[], sum) {
-  return [...Map.groupBy(facts, ({ path }) => path)].map(([path, own]) => {
+  return [...new Set(facts.map(({ path }) => path))].map((path) => {
+    const own = facts.filter((fact) => fact.path === path);
     const count = (...kinds: string[]) => own.filter(({ kind }) => kinds.includes(kind)).length;
     return { ...sum(count, own), path };
   });

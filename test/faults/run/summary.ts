@@ -1,7 +1,10 @@
 import type { Evidence } from './evidence';
 
 function countBy<Item>(items: Item[], nameOf: (item: Item) => string) {
-  return [...Map.groupBy(items, nameOf)].map(([name, { length }]) => [name, length]).sort();
+  const names = items.map(nameOf);
+  return [...new Set(names)]
+    .sort()
+    .map((name) => [name, names.filter((other) => other === name).length]);
 }
 
 /** What was written, what became of it, and how often each fault really happened. */

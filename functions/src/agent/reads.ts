@@ -46,7 +46,15 @@ export async function readEndOfThread(
 }
 
 /** The customer's messages that nobody has dealt with, in order of arrival. */
-export async function readArrivals(server: Server, conversation: Conversation): Promise<Message[]> {
+export async function readArrivals(
+  server: Server,
+  conversation: Conversation,
+  endOfThread: Message[],
+): Promise<Message[]> {
+  // Most turns answer one message, which is at hand already.
+  const newest = endOfThread.find(({ arrival }) => arrival === conversation.arrivals);
+  if (newest && conversation.arrivals - conversation.handledArrivals === 1) return [newest];
+
   const latest = messagesOf(server, conversation)
     .where('arrival', '>', conversation.handledArrivals)
     .orderBy('arrival', 'desc')

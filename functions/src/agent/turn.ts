@@ -4,8 +4,10 @@ import { error as logError } from 'firebase-functions/logger';
 import { conversationSchema, type Conversation } from '../../../domain/conversation';
 import { parseDocument } from '../../../domain/fields';
 import { paths, type ChatKey } from '../../../domain/paths';
-import { readCustomer } from '../conversations/customer';
+import { customerSchema, type Customer } from '../conversations/customer';
+import { readTogether } from '../readTogether';
 import type { Server } from '../server';
+import { serverPaths } from '../serverPaths';
 import { commitFailure, commitResponse, commitSilence, isAgentDue, isReachable } from './commit';
 import type { Situation } from './decide/decision';
 import { dialogueSchema, type Dialogue } from './dialogue';
@@ -18,13 +20,17 @@ const storedDialogueSchema = dialogueSchema.catch(() => dialogueSchema.parse({})
 
 /** Does nothing unless the agent owes a turn, so it is safe to call twice or side by side. */
 export async function takeAgentTurn(server: Server, chat: ChatKey): Promise<void> {
-  const snapshot = await server.db.doc(paths.conversation(chat)).get();
+  const [snapshot, customer] = await readTogether(server, [
+    paths.conversation(chat),
+    serverPaths.customer(chat),
+  ]);
   if (!snapshot.exists) return;
   const conversation = parseDocument(conversationSchema, snapshot);
   if (!isAgentDue(conversation)) return;
 
   try {
-    await answer(server, chat, conversation, storedDialogueSchema.parse(snapshot.get('dialogue')));
+    const dialogue = storedDialogueSchema.parse(snapshot.get('dialogue'));
+    await answer(server, chat, conversation, parseDocument(customerSchema, customer), dialogue);
   } catch (error) {
     logError('The agent failed a turn.', chat, error);
     await commitFailure(server, conversation);
@@ -35,16 +41,16 @@ async function answer(
   server: Server,
   chat: ChatKey,
   conversation: Conversation,
+  customer: Customer,
   stored: Dialogue,
 ): Promise<void> {
-  const [setting, thread, arrived, customer, { respond }] = await Promise.all([
+  const [setting, thread, { respond }] = await Promise.all([
     readSetting(server, conversation),
     readEndOfThread(server, conversation),
-    readArrivals(server, conversation),
-    readCustomer(server, chat),
     // Loading builds the word tables, which functions that never take a turn must not wait for.
     import('./respond'),
   ]);
+  const arrived = await readArrivals(server, conversation, thread);
   const { dialogue, unanswered, wasHandedBack, owesReply } = resume(
     stored,
     conversation,

@@ -8,7 +8,7 @@ import { nameKeysOf, phoneKeysOf } from '../search/searchKeys';
 import type { Server } from '../server';
 import { serverPaths } from '../serverPaths';
 
-const customerSchema = z.object({
+export const customerSchema = z.object({
   /** With `+` and the country code. */
   phone: orNull(z.string()),
   whatsappUserId: orNull(z.string()),

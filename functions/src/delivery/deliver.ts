@@ -1,10 +1,14 @@
 // Sends a chat's pending replies one at a time, oldest first. The thread itself is the queue.
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
+import { conversationSchema } from '../../../domain/conversation';
+import { parseDocument } from '../../../domain/fields';
 import { paths, type ChatKey } from '../../../domain/paths';
-import { readConversation } from '../conversations/store';
+import { customerSchema } from '../conversations/customer';
+import { readTogether } from '../readTogether';
 import { runAll } from '../runAll';
 import type { Server } from '../server';
+import { serverPaths } from '../serverPaths';
 import { deliverOverWhatsApp } from './overWhatsApp';
 import { applyReceipt } from './receipts';
 
@@ -28,13 +32,20 @@ export async function resumeDeliveries(server: Server): Promise<void> {
 }
 
 async function deliverOldest(server: Server, chat: ChatKey): Promise<'next' | 'wait'> {
-  const [pending, conversation] = await Promise.all([
+  const [pending, [stored, customer]] = await Promise.all([
     oldestPending(server, chat),
-    readConversation(server, chat),
+    readTogether(server, [paths.conversation(chat), serverPaths.customer(chat)]),
   ]);
-  if (!pending || !conversation) return 'wait';
-  if (conversation.channel === 'whatsapp')
-    return deliverOverWhatsApp(server, conversation, pending);
+  if (!pending || !stored.exists) return 'wait';
+  const conversation = parseDocument(conversationSchema, stored);
+  if (conversation.channel === 'whatsapp') {
+    return deliverOverWhatsApp(
+      server,
+      conversation,
+      parseDocument(customerSchema, customer),
+      pending,
+    );
+  }
 
   // A web visitor's page fetches its replies, so there is nobody to hand this one to.
   await applyReceipt(

@@ -8,7 +8,7 @@ import { parseDocument } from '../../../domain/fields';
 import type { Failure } from '../../../domain/message';
 import { paths } from '../../../domain/paths';
 import { isReplyWindowOpen } from '../../../domain/replyWindow';
-import { readCustomer, type Customer } from '../conversations/customer';
+import type { Customer } from '../conversations/customer';
 import { readFile, type MediaFile } from '../media/store';
 import { runAll } from '../runAll';
 import type { Server } from '../server';
@@ -38,6 +38,7 @@ interface Sending {
 export async function deliverOverWhatsApp(
   server: Server,
   conversation: Conversation,
+  customer: Customer,
   pending: QueryDocumentSnapshot,
 ): Promise<'next' | 'wait'> {
   const reply = parseDocument(replySchema, pending);
@@ -54,9 +55,8 @@ export async function deliverOverWhatsApp(
   if (retryAt && retryAt > now) return 'wait';
   if (isTooLate(reply, conversation, now)) return fail('window_closed');
 
-  const [number, customer, photo] = await Promise.all([
+  const [number, photo] = await Promise.all([
     readNumberAt(server, conversation),
-    readCustomer(server, tried),
     reply.imageUrl ? readFile(server, tried) : null,
   ]);
   if (!number) return fail('channel_down');

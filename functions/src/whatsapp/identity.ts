@@ -1,5 +1,10 @@
 // Which thread a WhatsApp customer has. Each of their addresses has a record that points to it.
-import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  DocumentSnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { idSchema, instantSchema, orNull } from '../../../domain/fields';
@@ -31,7 +36,7 @@ export function identitiesOf(server: Pick<Server, 'db'>, tenantId: string): Coll
 }
 
 /** The user id comes first, as it is the surer of the two. */
-function refsOf(server: Store, at: Showroom, address: Address): DocumentReference[] {
+export function identityRefsOf(server: Store, at: Showroom, address: Address): DocumentReference[] {
   return [address.whatsappUserId, address.phone]
     .filter((value) => value !== null)
     .map((value) =>
@@ -39,25 +44,33 @@ function refsOf(server: Store, at: Showroom, address: Address): DocumentReferenc
     );
 }
 
-/** Who had this address at `time`. Phone companies give a number that was left to someone else. */
 export async function findSender(
   server: Store,
   transaction: Transaction,
   at: Showroom,
   { address, at: time }: { address: Address; at: Date },
 ): Promise<KnownSender | null> {
-  const refs = refsOf(server, at, address);
+  const refs = identityRefsOf(server, at, address);
   if (refs.length === 0) return null;
-  const identities = (await transaction.getAll(...refs))
+  return senderFrom(await transaction.getAll(...refs), at.tenantId, time);
+}
+
+/** Who had an address at `time`. Phone companies give a number that was left to someone else. */
+export function senderFrom(
+  snapshots: DocumentSnapshot[],
+  tenantId: string,
+  time: Date,
+): KnownSender | null {
+  const identities = snapshots
     .filter((snapshot) => snapshot.exists)
     .map((snapshot) => identitySchema.parse(snapshot.data()))
     .filter(({ leftAt }) => leftAt === null || time <= leftAt);
 
   const [surest] = identities;
   if (!surest) return null;
-  const chat = { tenantId: at.tenantId, conversationId: surest.conversationId };
+  const chat = { tenantId, conversationId: surest.conversationId };
   if (identities.some(({ leftAt }) => leftAt !== null)) return { chat, standing: 'former' };
-  return { chat, standing: identities.length === refs.length ? 'linked' : 'partly_new' };
+  return { chat, standing: identities.length === snapshots.length ? 'linked' : 'partly_new' };
 }
 
 /** Points an address at a conversation: for good, or for what was sent up to `leftAt`. */
@@ -68,7 +81,7 @@ export function linkAddress(
   address: Address,
   leftAt: Date | null = null,
 ): void {
-  for (const ref of refsOf(server, conversation, address)) {
+  for (const ref of identityRefsOf(server, conversation, address)) {
     transaction.set(ref, { conversationId: conversation.id, leftAt });
   }
 }

@@ -1,6 +1,11 @@
 // Ties WhatsApp's id for a message to ours. Its id can embed a phone number, so we keep a hash.
 // A record also holds a reaction or deletion that overtook its message, until that arrives.
-import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  DocumentSnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { addMs, DAY_MS } from '../../../domain/durations';
@@ -40,16 +45,23 @@ export function recordsOf(server: Pick<Server, 'db'>, tenantId: string): Collect
   return server.db.collection(`${paths.tenant(tenantId)}/whatsappMessages`);
 }
 
+export function recordRefOf(server: Server, tenantId: string, wamid: string): DocumentReference {
+  return recordsOf(server, tenantId).doc(keyedHash(server, tenantId, wamid));
+}
+
 /** An id that we have not seen reads as an empty record. */
+export function recordFrom(snapshot: DocumentSnapshot, tenantId: string): MessageRecord {
+  return { ...parseDocument(recordSchema, snapshot), tenantId };
+}
+
 export async function readRecord(
   server: Server,
   tenantId: string,
   wamid: string,
   transaction?: Transaction,
 ): Promise<MessageRecord> {
-  const ref = recordsOf(server, tenantId).doc(keyedHash(server, tenantId, wamid));
-  const snapshot = await (transaction ? transaction.get(ref) : ref.get());
-  return { ...parseDocument(recordSchema, snapshot), tenantId };
+  const ref = recordRefOf(server, tenantId, wamid);
+  return recordFrom(await (transaction ? transaction.get(ref) : ref.get()), tenantId);
 }
 
 export function saveRecord(server: Server, transaction: Transaction, record: MessageRecord): void {

@@ -8,10 +8,25 @@ import { isPlainOptOut } from '../agent/understand/optOut';
 import { storeCustomerMessage } from '../conversations/intake';
 import { keyedHash } from '../hashing';
 import { queueCopy } from '../media/copy';
+import { readTogether } from '../readTogether';
 import type { Server } from '../server';
 import { applyEdit } from './amend';
-import { findSender, linkAddress, type Address, type KnownSender } from './identity';
-import { keyOf, marksOf, readRecord, saveRecord, type MessageRecord } from './messageRecords';
+import {
+  identityRefsOf,
+  linkAddress,
+  senderFrom,
+  type Address,
+  type KnownSender,
+} from './identity';
+import {
+  keyOf,
+  marksOf,
+  readRecord,
+  recordFrom,
+  recordRefOf,
+  saveRecord,
+  type MessageRecord,
+} from './messageRecords';
 import { marketingFields } from './marketing';
 import type { WhatsAppNumber } from './numbers';
 import type { UpdateOf } from './updates';
@@ -31,12 +46,21 @@ export function receiveMessage(
   update: Arrival['update'],
 ): Promise<void> {
   const { wamid, quotedWamid, forwarded, at } = update;
+  const { tenantId } = number;
   return server.db.runTransaction(async (transaction) => {
-    const [sender, record, quoted] = await Promise.all([
-      findSender(server, transaction, number, update),
-      readRecord(server, number.tenantId, wamid, transaction),
-      quotedWamid ? readRecord(server, number.tenantId, quotedWamid, transaction) : null,
-    ]);
+    const [recorded, ...identities] = await readTogether(
+      server,
+      [
+        recordRefOf(server, tenantId, wamid).path,
+        ...identityRefsOf(server, number, update.address).map(({ path }) => path),
+      ],
+      transaction,
+    );
+    const record = recordFrom(recorded, tenantId);
+    const sender = senderFrom(identities, tenantId, at);
+    const quoted = quotedWamid
+      ? await readRecord(server, tenantId, quotedWamid, transaction)
+      : null;
     // A customer's message takes its record's id, so one that is still on its way can be quoted.
     const envelope = {
       sentAt: at,

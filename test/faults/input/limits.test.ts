@@ -90,7 +90,7 @@ it.each([
   const { server, company } = await aTestServer();
   const chat = await company.addChat({ steps: Array(length).fill({ customer: 'Hello?' }) });
 
-  expect((await readArrivals(server, { ...chat, handledArrivals: 0 }))[0].arrival).toBe(first);
+  expect((await readArrivals(server, { ...chat, handledArrivals: 0 }, []))[0].arrival).toBe(first);
 });
 
 it.each([

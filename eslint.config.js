@@ -30,6 +30,26 @@ function restrictImports(files, ...patterns) {
   return { files, ignores: TESTS, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
+/** Lowest first. A folder of the server imports only from the rows above its own. */
+const SERVER_LAYERS = [
+  ['conversations', 'signIn'],
+  ['media', 'outcomes', 'push', 'reactivation', 'stats'],
+  ['agent', 'whatsapp'],
+  ['admin', 'delivery'],
+  ['actions', 'sweep', 'webchat', 'webhook'],
+];
+
+const serverZones = SERVER_LAYERS.flatMap((layer, index) =>
+  layer.map((folder) => ({
+    target: `functions/src/${folder}`,
+    from: SERVER_LAYERS.slice(index)
+      .flat()
+      .filter((other) => other !== folder)
+      .map((other) => `functions/src/${other}`),
+    message: 'See SERVER_LAYERS in eslint.config.js.',
+  })),
+);
+
 const missingOnHermes = [
   { object: 'Intl', property: 'RelativeTimeFormat' },
   { object: 'Intl', property: 'ListFormat' },
@@ -67,6 +87,11 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(['domain/**'], folders(...TOOLING, 'src', 'functions', 'web'), platforms),
   restrictImports(['functions/**'], folders(...TOOLING, 'src', 'web')),
+  {
+    files: ['functions/src/**'],
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { zones: serverZones }] },
+  },
   restrictImports(['web/**'], folders(...TOOLING, 'src', 'functions')),
   restrictImports(PHONE, outsidePhone, firebaseSdk, deviceFolder),
   restrictImports(['src/api/**'], outsidePhone, deviceFolder),

@@ -5,7 +5,7 @@ import { onRequest } from 'firebase-functions/https';
 
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createServer } from '../../functions/src/settings';
-import { sweep } from '../../functions/src/sweep';
+import { sweep } from '../../functions/src/sweep/sweep';
 import { DEV_SETTINGS } from '../settings';
 import { createPushStandIn } from '../standIns/push';
 import { bareFunctions } from './bare';

@@ -4,13 +4,13 @@ import type { ChatKey } from '../../domain/paths';
 import { takeAgentTurn } from './agent/turn';
 import { readConversation } from './conversations/store';
 import { deliverPending } from './delivery/deliver';
-import { copyAttachment } from './media/copy';
 import { markOutcomesContacted } from './outcomes/contacted';
 import { pushAboutMessage } from './push/dispatch';
 import { runAll } from './runAll';
 import type { Server } from './server';
 import { countConversation } from './stats/dailyStats';
 import { updatePace } from './stats/pace';
+import { copyAttachment } from './whatsapp/mediaCopies';
 import { markReadOnTakeOver } from './whatsapp/readReceipts';
 
 /** Gives the agent its turn, or delivers what the agent or a colleague wrote. */

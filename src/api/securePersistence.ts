@@ -5,7 +5,7 @@ import {
   type ReactNativeAsyncStorage,
 } from 'firebase/auth';
 
-import { chunkedStorage, type Keychain } from '../stores/chunkedStorage';
+import { chunkedStorage, type Keychain } from './chunkedStorage';
 
 // Firebase's React Native build exports this, but its published types leave it out.
 declare module 'firebase/auth' {

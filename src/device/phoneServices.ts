@@ -9,10 +9,10 @@ import { Linking } from 'react-native';
 
 import { languageSchema } from '../../domain/language';
 import { connectBackend } from '../api/backend';
+import type { Keychain } from '../api/chunkedStorage';
 import { securePersistence } from '../api/securePersistence';
 import type { Settings } from '../config/settings';
 import type { Services } from '../services';
-import type { Keychain } from '../stores/chunkedStorage';
 import { createAttachmentServices } from './attachments';
 import { watchNetwork } from './network';
 import { Pager } from './Pager';

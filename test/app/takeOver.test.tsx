@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
 
-import { actOnConversation } from '../../functions/src/conversations/act';
+import { actOnConversation } from '../../functions/src/actions/act';
 import { anOpenChat, CLOSED_WITH_REPLY_OWED, replyInput, sendReply } from '../support/app/composer';
 import { tap } from '../support/app/gestures';
 import { expectStored } from '../support/app/thread';

@@ -1,6 +1,6 @@
 import { actionSchema } from '../../domain/actions';
 import { paths } from '../../domain/paths';
-import { actOnConversation } from '../../functions/src/conversations/act';
+import { actOnConversation } from '../../functions/src/actions/act';
 import { aUser, inDubai } from '../support/builders';
 import { seedCompany } from '../support/company';
 import { customerWrites } from '../support/customer';

@@ -1,6 +1,6 @@
 import { chatKeyOf } from '../../domain/conversation';
 import { MINUTE_MS } from '../../domain/durations';
-import { actOnConversation } from '../../functions/src/conversations/act';
+import { actOnConversation } from '../../functions/src/actions/act';
 import { followMessage } from '../../functions/src/messageTriggers';
 import { minutesAfter, NOW } from '../support/builders';
 import { customerWrites } from '../support/customer';

@@ -1,5 +1,5 @@
 import { searchResultSchema } from '../../domain/search';
-import { searchConversations } from '../../functions/src/search/searchConversations';
+import { searchConversations } from '../../functions/src/conversations/search';
 import { aUser } from '../support/builders';
 import { aTestServer } from '../support/testServer';
 

@@ -1,7 +1,7 @@
 import { chatKeyOf } from '../../domain/conversation';
 import { SECOND_MS } from '../../domain/durations';
 import { paths } from '../../domain/paths';
-import { actOnConversation } from '../../functions/src/conversations/act';
+import { actOnConversation } from '../../functions/src/actions/act';
 import { followMessage } from '../../functions/src/messageTriggers';
 import { countOutcome } from '../../functions/src/stats/dailyStats';
 import { inDubai } from '../support/builders';

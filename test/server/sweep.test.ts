@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../../domain/durations';
 import { readActiveUser } from '../../functions/src/company';
-import { sweep } from '../../functions/src/sweep';
+import { sweep } from '../../functions/src/sweep/sweep';
 import { minutesAfter, NOW } from '../support/builders';
 import { customerWrites } from '../support/customer';
 import { aTestServer } from '../support/testServer';

@@ -1,7 +1,7 @@
 // A customer asks for a person on Thursday at 23:00. The showroom is closed until Saturday.
 import { paths } from '../../domain/paths';
-import { actOnConversation } from '../../functions/src/conversations/act';
-import { sweep } from '../../functions/src/sweep';
+import { actOnConversation } from '../../functions/src/actions/act';
+import { sweep } from '../../functions/src/sweep/sweep';
 import { inDubai } from '../support/builders';
 import { aTestServer } from '../support/testServer';
 

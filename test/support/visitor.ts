@@ -1,7 +1,7 @@
 // A test server with web chat allowed on one site, and visitors who call it as the widget does.
 import { randomBytes } from 'node:crypto';
 
-import { actOnConversation } from '../../functions/src/conversations/act';
+import { actOnConversation } from '../../functions/src/actions/act';
 import { aTestServer } from './testServer';
 
 export const SITE = 'https://dealer.example';

@@ -4,9 +4,9 @@ import { z } from 'zod';
 
 import { instantSchema, orNull, parseDocument } from '../../../domain/fields';
 import type { ChatKey } from '../../../domain/paths';
-import { nameKeysOf, phoneKeysOf } from '../search/searchKeys';
 import type { Server } from '../server';
 import { serverPaths } from '../serverPaths';
+import { nameKeysOf, phoneKeysOf } from './searchKeys';
 
 export const customerSchema = z.object({
   /** With `+` and the country code. */

@@ -17,10 +17,10 @@ import { asWhatsAppError, failureOf, WhatsAppError } from '../whatsapp/errors';
 import { clearProblem, readNumberAt, type WhatsAppNumber } from '../whatsapp/numbers';
 import { payloadOf } from '../whatsapp/payload';
 import { markRead } from '../whatsapp/readReceipts';
-import { failAttempt } from '../whatsapp/statuses';
 import { trackingOf, type Attempt } from '../whatsapp/tracking';
 import { replySchema, type Reply } from './progress';
 import { applyReceipt } from './receipts';
+import { failAttempt } from './refusals';
 
 /** An upload and a send take two timeouts at most, so a claim this old has lost its worker. */
 const CLAIM_TIMEOUTS = 6;

@@ -6,8 +6,8 @@ import { messageSchema, type Message } from '../../../domain/message';
 import { paths, type MessageKey } from '../../../domain/paths';
 import { afterReplyFailed, afterReplySent } from '../../../domain/waiting';
 import { readConversation, saveChange } from '../conversations/store';
+import { nextSequence } from '../conversations/visitorSequence';
 import type { Server } from '../server';
-import { nextSequence } from '../webchat/sequence';
 import { marksOf, readRecord, saveRecord } from '../whatsapp/messageRecords';
 import { progressAfter, replySchema, type Receipt, type Reply } from './progress';
 

@@ -10,11 +10,11 @@ import { requireLocation } from '../admin/locations';
 import { indexCustomerName } from '../conversations/customer';
 import { storeCustomerMessage, type Incoming } from '../conversations/intake';
 import { readConversation } from '../conversations/store';
+import { reserveSequence } from '../conversations/visitorSequence';
 import { stageFile, type MediaFile } from '../media/store';
 import type { Server } from '../server';
 import { tryUse, type RateLimit } from '../throttle';
 import { findPhoneNumber } from './phoneNumber';
-import { reserveSequence } from './sequence';
 import type { Visitor } from './visitors';
 
 const TEXTS_A_VISITOR: RateLimit = { name: 'web chat messages', uses: 20, windowMs: MINUTE_MS };

@@ -2,10 +2,10 @@
 import type { Query } from 'firebase-admin/firestore';
 
 import type { ChatKey } from '../../../domain/paths';
-import { copiesOf } from '../media/copy';
 import { deleteFilesOf } from '../media/store';
 import type { Server } from '../server';
 import { identitiesOf } from './identity';
+import { copiesOf } from './mediaCopies';
 import { recordsOf } from './messageRecords';
 
 const DELETES_A_BATCH = 400;

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../../domain/durations';
-import { actOnConversation } from '../../../functions/src/conversations/act';
+import { actOnConversation } from '../../../functions/src/actions/act';
 import {
   aLiveVisit,
   anOpenChat,

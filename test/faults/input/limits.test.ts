@@ -4,7 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '../../../domain/durations';
 import { paths } from '../../../domain/paths';
 import { diaryDateFor } from '../../../functions/src/agent/decide/askNext';
 import { readArrivals } from '../../../functions/src/agent/reads';
-import { searchConversations } from '../../../functions/src/search/searchConversations';
+import { searchConversations } from '../../../functions/src/conversations/search';
 import { requestCode, verifyCode } from '../../../functions/src/signIn/codes';
 import { anAdministrator, aNewLocation } from '../../support/administrator';
 import { aLocation, NOW } from '../../support/builders';

@@ -1,7 +1,7 @@
 import { chatKeyOf } from '../../../domain/conversation';
 import { paths } from '../../../domain/paths';
+import { searchConversations } from '../../../functions/src/conversations/search';
 import { saveFile } from '../../../functions/src/media/store';
-import { searchConversations } from '../../../functions/src/search/searchConversations';
 import { A_LEAD, anAdministrator, everythingUnder } from '../../support/administrator';
 import { customerWrites } from '../../support/customer';
 

@@ -1,7 +1,7 @@
 // One customer's chat with the agent on a test server. No trigger fires unless a test settles them.
 import { chatKeyOf } from '../../../domain/conversation';
+import { actOnConversation } from '../../../functions/src/actions/act';
 import { takeAgentTurn } from '../../../functions/src/agent/turn';
-import { actOnConversation } from '../../../functions/src/conversations/act';
 import { customerWrites } from '../../support/customer';
 
 export async function anAgentChat({ server, company, settle }, script = {}) {

@@ -2,7 +2,7 @@ import { chatKeyOf } from '../../../domain/conversation';
 import { DAY_MS } from '../../../domain/durations';
 import { paths } from '../../../domain/paths';
 import { readCustomer } from '../../../functions/src/conversations/customer';
-import { sweep } from '../../../functions/src/sweep';
+import { sweep } from '../../../functions/src/sweep/sweep';
 import { inDubai } from '../../support/builders';
 import { aTestServer } from '../../support/testServer';
 import { anAgentChat } from './agentChat';

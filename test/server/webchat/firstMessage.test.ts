@@ -1,5 +1,5 @@
 import { paths } from '../../../domain/paths';
-import { searchConversations } from '../../../functions/src/search/searchConversations';
+import { searchConversations } from '../../../functions/src/conversations/search';
 import { aWebChat } from '../../support/visitor';
 
 it.each(['Website visitor', 'زائر'])('lets "%s" find a visitor who gave no name', async (text) => {

@@ -2,8 +2,8 @@ import { sampleFile } from '../../../dev/standIns/whatsapp/files';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/durations';
 import { MAX_MEDIA_BYTES } from '../../../domain/limits';
 import { mediaPath } from '../../../domain/media';
-import { copyAttachment, resumeCopies } from '../../../functions/src/media/copy';
 import { readFile } from '../../../functions/src/media/store';
+import { copyAttachment, resumeCopies } from '../../../functions/src/whatsapp/mediaCopies';
 import { aChannel, META } from './channel';
 
 async function afterNadiaSends(act) {

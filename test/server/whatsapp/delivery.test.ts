@@ -2,7 +2,7 @@ import { sampleFile } from '../../../dev/standIns/whatsapp/files';
 import { chatKeyOf } from '../../../domain/conversation';
 import { DAY_MS, MINUTE_MS } from '../../../domain/durations';
 import { mediaPath } from '../../../domain/media';
-import { actOnConversation } from '../../../functions/src/conversations/act';
+import { actOnConversation } from '../../../functions/src/actions/act';
 import { deliverPending, resumeDeliveries } from '../../../functions/src/delivery/deliver';
 import { saveFile } from '../../../functions/src/media/store';
 import { routeMessage } from '../../../functions/src/messageTriggers';

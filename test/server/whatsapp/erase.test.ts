@@ -1,7 +1,7 @@
 import { paths } from '../../../domain/paths';
-import { resumeCopies } from '../../../functions/src/media/copy';
 import { serverPaths } from '../../../functions/src/serverPaths';
 import { eraseChannelData } from '../../../functions/src/whatsapp/erase';
+import { resumeCopies } from '../../../functions/src/whatsapp/mediaCopies';
 import { aChannelWithQuestion, META } from './channel';
 
 const COLLECTIONS = [

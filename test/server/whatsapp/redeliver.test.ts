@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../../domain/durations';
-import { redeliver } from '../../../functions/src/delivery/redeliver';
+import { redeliver } from '../../../functions/src/actions/redeliver';
 import { aChannelWithQuestion, META } from './channel';
 
 async function afterFailure() {

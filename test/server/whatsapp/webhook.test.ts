@@ -2,7 +2,7 @@ import { DEV_SETTINGS } from '../../../dev/settings';
 import { messageWebhook, signatureOf } from '../../../dev/standIns/whatsapp/webhooks';
 import { HOUR_MS } from '../../../domain/durations';
 import { replyWindowLeftMs } from '../../../domain/replyWindow';
-import { MAX_WEBHOOK_BYTES } from '../../../functions/src/whatsapp/webhook';
+import { MAX_WEBHOOK_BYTES } from '../../../functions/src/webhook/webhook';
 import { hoursBefore, NOW } from '../../support/builders';
 import { aChannel } from './channel';
 

@@ -1,16 +1,22 @@
-// Records whether a customer wants marketing. Their latest word stands, whenever it arrives.
+// Whether a customer wants marketing. Their latest word stands, whenever it arrives.
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { addMs, SECOND_MS } from '../../../domain/durations';
 import type { ChatKey } from '../../../domain/paths';
-import { readCustomer, saveCustomer, type Customer } from '../conversations/customer';
-import { readConversation } from '../conversations/store';
+import type { Template } from '../../../domain/template';
 import type { Server } from '../server';
-import { findSender } from './identity';
-import type { WhatsAppNumber } from './numbers';
-import type { UpdateOf } from './updates';
+import { readCustomer, saveCustomer, type Customer } from './customer';
+import { readConversation } from './store';
 
-type MarketingChoice = Pick<UpdateOf<'marketing'>, 'choice' | 'at'>;
+export interface MarketingChoice {
+  choice: 'opted_in' | 'opted_out';
+  /** When the customer made it, which may be long before it reaches us. */
+  at: Date;
+}
+
+export function hasRefused(customer: Customer, template: Pick<Template, 'category'>): boolean {
+  return template.category === 'marketing' && customer.marketing === 'opted_out';
+}
 
 /** The fields to store, or null when the customer has said something newer. */
 export async function marketingFields(
@@ -26,7 +32,7 @@ export async function marketingFields(
   return { marketing: choice, marketingChangedAt: at };
 }
 
-async function saveChoice(
+export async function saveMarketingChoice(
   server: Server,
   transaction: Transaction,
   chat: ChatKey,
@@ -37,22 +43,4 @@ async function saveChoice(
     marketingFields(server, transaction, chat, choice),
   ]);
   if (conversation && fields) saveCustomer(server, transaction, chat, fields);
-}
-
-/** The customer changed the setting in WhatsApp itself. */
-export function receivePreference(
-  server: Server,
-  number: WhatsAppNumber,
-  update: UpdateOf<'marketing'>,
-): Promise<void> {
-  return server.db.runTransaction(async (transaction) => {
-    const sender = await findSender(server, transaction, number, update);
-    if (sender) await saveChoice(server, transaction, sender.chat, update);
-  });
-}
-
-export function recordOptOut(server: Server, chat: ChatKey, at: Date): Promise<void> {
-  return server.db.runTransaction((transaction) =>
-    saveChoice(server, transaction, chat, { choice: 'opted_out', at }),
-  );
 }

@@ -9,7 +9,13 @@ import { paths, type MessageKey } from '../../../domain/paths';
 import { readConversation, saveChange } from '../conversations/store';
 import { deleteFile } from '../media/store';
 import type { Server } from '../server';
-import { keyOf, marksOf, readRecord, saveRecord, type MessageRecord } from './messageRecords';
+import {
+  keyOf,
+  marksOf,
+  readRecord,
+  saveRecord,
+  type MessageRecord,
+} from '../whatsapp/messageRecords';
 import type { UpdateOf } from './updates';
 
 export function receiveReaction(

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import type { Conversation } from '../../../domain/conversation';
 import { earlier, SECOND_MS } from '../../../domain/durations';
 import { idSchema } from '../../../domain/fields';
+import type { Address } from '../whatsapp/identity';
 import { contentSchema, labelSchema, type Content } from './content';
-import type { Address } from './identity';
 
 type Details =
   | {

@@ -10,13 +10,13 @@ import { leadsTeam, type User } from '../../../domain/user';
 import { dismissWait, noteCall } from '../../../domain/waiting';
 import { inactiveAccount } from '../access';
 import { readActiveUser, readLocation } from '../company';
-import { redeliver } from '../delivery/redeliver';
+import { readCustomer } from '../conversations/customer';
+import { readConversation, saveChange } from '../conversations/store';
 import { recordOutcome } from '../outcomes/record';
 import { nearestFreeSlots } from '../outcomes/slots';
 import type { Server } from '../server';
-import { readCustomer } from './customer';
 import { reachOutByText, sendTemplate } from './outreach';
-import { readConversation, saveChange } from './store';
+import { redeliver } from './redeliver';
 
 const SLOTS_TO_OFFER = 3;
 

@@ -9,12 +9,12 @@ import { mediaPath } from '../../../domain/media';
 import { messageSchema, type Attachment, type Message } from '../../../domain/message';
 import { paths, type MessageKey } from '../../../domain/paths';
 import { readConversation } from '../conversations/store';
+import { deleteFile, saveFile, type MediaFile } from '../media/store';
+import { opusToWav } from '../media/voice';
 import type { Server } from '../server';
 import { updateIfUnchanged } from '../updateIfUnchanged';
-import { asWhatsAppError, failureOf, WhatsAppError } from '../whatsapp/errors';
-import { noteFault, readNumberAt } from '../whatsapp/numbers';
-import { deleteFile, saveFile, type MediaFile } from './store';
-import { opusToWav } from './voice';
+import { asWhatsAppError, failureOf, WhatsAppError } from './errors';
+import { noteFault, readNumberAt } from './numbers';
 
 /** The pause after each try, and then it has failed. The long ones leave time to renew a token. */
 const PAUSE_MINUTES = [1, 2, 5, 15, 60, 240, 1];

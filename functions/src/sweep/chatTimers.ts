@@ -15,10 +15,10 @@ import { CLOSE_AFTER_MS, closeIfQuiet } from '../../../domain/ownership';
 import { isOverdue } from '../../../domain/waiting';
 import { takeAgentTurn } from '../agent/turn';
 import { readLocation } from '../company';
+import { readConversation, saveChange } from '../conversations/store';
 import { remindHolder } from '../push/dispatch';
 import { runAll } from '../runAll';
 import type { Server } from '../server';
-import { readConversation, saveChange } from './store';
 
 /** What one run leaves, the next takes. */
 const CHATS_A_RUN = 500;

@@ -6,10 +6,10 @@ import { parseDocument } from '../../../domain/fields';
 import { paths, type MessageKey } from '../../../domain/paths';
 import type { User } from '../../../domain/user';
 import { readConversation } from '../conversations/store';
+import { deliverPending } from '../delivery/deliver';
+import { isTooLate } from '../delivery/overWhatsApp';
+import { replySchema } from '../delivery/progress';
 import type { Server } from '../server';
-import { deliverPending } from './deliver';
-import { isTooLate } from './overWhatsApp';
-import { replySchema } from './progress';
 
 /** `done` means queued again. What became of it shows on the message. */
 export async function redeliver(

@@ -5,19 +5,19 @@ import { detectLanguage } from '../../../domain/language';
 import type { Message } from '../../../domain/message';
 import { paths, type ChatKey } from '../../../domain/paths';
 import { isPlainOptOut } from '../agent/understand/optOut';
+import { marketingFields } from '../conversations/consent';
 import { storeCustomerMessage } from '../conversations/intake';
 import { keyedHash } from '../hashing';
-import { queueCopy } from '../media/copy';
 import { readTogether } from '../readTogether';
 import type { Server } from '../server';
-import { applyEdit } from './amend';
 import {
   identityRefsOf,
   linkAddress,
   senderFrom,
   type Address,
   type KnownSender,
-} from './identity';
+} from '../whatsapp/identity';
+import { queueCopy } from '../whatsapp/mediaCopies';
 import {
   keyOf,
   marksOf,
@@ -26,9 +26,9 @@ import {
   recordRefOf,
   saveRecord,
   type MessageRecord,
-} from './messageRecords';
-import { marketingFields } from './marketing';
-import type { WhatsAppNumber } from './numbers';
+} from '../whatsapp/messageRecords';
+import type { WhatsAppNumber } from '../whatsapp/numbers';
+import { applyEdit } from './amend';
 import type { UpdateOf } from './updates';
 
 interface Arrival {

@@ -4,8 +4,8 @@ import { saveCustomer } from '../conversations/customer';
 import { addMessage, readConversation, saveChange } from '../conversations/store';
 import { keyedHash } from '../hashing';
 import type { Server } from '../server';
-import { findSender, linkAddress, type Address } from './identity';
-import type { WhatsAppNumber } from './numbers';
+import { findSender, linkAddress, type Address } from '../whatsapp/identity';
+import type { WhatsAppNumber } from '../whatsapp/numbers';
 import type { UpdateOf } from './updates';
 
 export function receiveNumberChange(

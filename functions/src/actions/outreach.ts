@@ -7,10 +7,10 @@ import { parseDocument } from '../../../domain/fields';
 import { paths } from '../../../domain/paths';
 import { blanksOf, canSendTemplate, templateSchema } from '../../../domain/template';
 import { mayReachOut } from '../../../domain/waiting';
+import { readCustomer } from '../conversations/customer';
+import { addMessage, saveChange, type NewMessage } from '../conversations/store';
+import { templateContent } from '../conversations/templateContent';
 import type { Act, ActionNamed } from './act';
-import { readCustomer } from './customer';
-import { addMessage, saveChange, type NewMessage } from './store';
-import { templateContent } from './templateContent';
 
 export async function sendTemplate(
   act: Act,

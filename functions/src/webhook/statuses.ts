@@ -1,11 +1,10 @@
 // What WhatsApp reports of a reply that we sent.
 import { applyReceipt } from '../delivery/receipts';
+import { failAttempt } from '../delivery/refusals';
 import type { Server } from '../server';
-import { failureOf, type Fault } from './errors';
-import { recordOptOut } from './marketing';
-import { keyOf, readRecord } from './messageRecords';
-import { noteFault, type WhatsAppNumber } from './numbers';
-import { readTracking, type Attempt } from './tracking';
+import { keyOf, readRecord } from '../whatsapp/messageRecords';
+import type { WhatsAppNumber } from '../whatsapp/numbers';
+import { readTracking, type Attempt } from '../whatsapp/tracking';
 import type { UpdateOf } from './updates';
 
 /** Meta's code for a refusal that it does not explain. */
@@ -22,19 +21,6 @@ export async function receiveStatus(
   if (status === 'failed')
     await failAttempt(server, number, tried, { fault: errorCode ?? GENERIC_ERROR, at });
   else await applyReceipt(server, tried, { status, at, wamid, attempt: tried.attempt });
-}
-
-/** WhatsApp refused a reply, in its answer to the send or in a later receipt. */
-export async function failAttempt(
-  server: Server,
-  number: WhatsAppNumber,
-  tried: Attempt,
-  { fault, at }: { fault: Fault; at: Date },
-): Promise<void> {
-  const failure = failureOf(fault);
-  await applyReceipt(server, tried, { status: 'failed', failure, at, attempt: tried.attempt });
-  if (failure === 'opted_out') await recordOptOut(server, tried, at);
-  await noteFault(server, number, fault);
 }
 
 async function findAttempt(

@@ -1,6 +1,7 @@
 // WhatsApp accepts free text only within a day of the customer's last message.
 import type { Conversation } from './conversation';
 import { DAY_MS } from './durations';
+import type { Message } from './message';
 
 type Windowed = Pick<Conversation, 'channel' | 'lastCustomerMessageAt'>;
 
@@ -13,4 +14,9 @@ export function replyWindowLeftMs(conversation: Windowed, now: Date): number | n
 export function isReplyWindowOpen(conversation: Windowed, now: Date): boolean {
   const leftMs = replyWindowLeftMs(conversation, now);
   return leftMs === null || leftMs >= 0;
+}
+
+/** Only a template may be sent once the window has shut. */
+export function missesReplyWindow(reply: Message, conversation: Windowed, now: Date): boolean {
+  return reply.template === null && !isReplyWindowOpen(conversation, now);
 }

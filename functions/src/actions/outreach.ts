@@ -7,6 +7,7 @@ import { parseDocument } from '../../../domain/fields';
 import { paths } from '../../../domain/paths';
 import { blanksOf, canSendTemplate, templateSchema } from '../../../domain/template';
 import { mayReachOut } from '../../../domain/waiting';
+import { hasRefused } from '../conversations/consent';
 import { readCustomer } from '../conversations/customer';
 import { addMessage, saveChange, type NewMessage } from '../conversations/store';
 import { templateContent } from '../conversations/templateContent';
@@ -25,9 +26,7 @@ export async function sendTemplate(
   if (!template || !canSendTemplate(template, conversation)) {
     return { status: 'template_unavailable' };
   }
-  if (template.category === 'marketing' && customer.marketing === 'opted_out') {
-    return { status: 'opted_out' };
-  }
+  if (hasRefused(customer, template)) return { status: 'opted_out' };
   const unfilled = blanksOf(template.body).find((blank) => !Object.hasOwn(values, blank));
   if (unfilled) throw new HttpsError('invalid-argument', `The blank {{${unfilled}}} has no value.`);
 

@@ -4,11 +4,11 @@ import { HttpsError } from 'firebase-functions/https';
 import type { ActionResult } from '../../../domain/actions';
 import { parseDocument } from '../../../domain/fields';
 import { paths, type MessageKey } from '../../../domain/paths';
+import { missesReplyWindow } from '../../../domain/replyWindow';
 import type { User } from '../../../domain/user';
 import { readConversation } from '../conversations/store';
 import { deliverPending } from '../delivery/deliver';
-import { isTooLate } from '../delivery/overWhatsApp';
-import { replySchema } from '../delivery/progress';
+import { nextAttempt, replySchema } from '../delivery/progress';
 import type { Server } from '../server';
 
 /** `done` means queued again. What became of it shows on the message. */
@@ -36,15 +36,12 @@ function queueAgain(server: Server, caller: User, key: MessageKey): Promise<Acti
       throw new HttpsError('permission-denied', 'Only its author can send a message again.');
     }
     if (reply.deliveryState !== 'failed') return { status: 'done' };
-    if (isTooLate(reply, conversation, server.now())) return { status: 'window_closed' };
+    if (missesReplyWindow(reply, conversation, server.now())) return { status: 'window_closed' };
 
     transaction.update(snapshot.ref, {
       deliveryState: 'pending',
       failure: null,
-      attempt: reply.attempt + 1,
-      claimedAt: null,
-      backoffs: 0,
-      retryAt: null,
+      ...nextAttempt(reply, null),
     });
     return { status: 'done' };
   });

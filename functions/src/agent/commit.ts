@@ -2,19 +2,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Location } from '../../../domain/company';
-import {
-  chatKeyOf,
-  conversationSchema,
-  NO_CHANGE,
-  type Change,
-  type Conversation,
-} from '../../../domain/conversation';
-import { parseDocument } from '../../../domain/fields';
+import { chatKeyOf, NO_CHANGE, type Change, type Conversation } from '../../../domain/conversation';
 import { handOver } from '../../../domain/ownership';
 import { paths } from '../../../domain/paths';
 import { readLocation } from '../company';
 import { saveCustomer } from '../conversations/customer';
-import { addMessage, saveChange } from '../conversations/store';
+import { addMessage, conversationFrom, saveChange } from '../conversations/store';
 import { recordOutcome } from '../outcomes/record';
 import type { Server } from '../server';
 import type { Handover } from './decide/decision';
@@ -52,8 +45,8 @@ function ifStillDue<Result>(
 ): Promise<Result | null> {
   return server.db.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(server.db.doc(paths.conversation(chatKeyOf(read))));
-    if (!snapshot.exists) return null;
-    const conversation = parseDocument(conversationSchema, snapshot);
+    const conversation = conversationFrom(snapshot);
+    if (!conversation) return null;
     if (!isAgentDue(conversation) || conversation.arrivals !== read.arrivals) return null;
     // Taken over and handed back in the meantime: that Hand back has a turn of its own.
     if (conversation.agentDueAt?.getTime() !== read.agentDueAt?.getTime()) return null;

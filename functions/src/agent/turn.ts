@@ -1,10 +1,11 @@
 // The agent's turn: read the chat, respond outside any transaction, then commit it all or nothing.
 import { error as logError } from 'firebase-functions/logger';
 
-import { conversationSchema, type Conversation } from '../../../domain/conversation';
+import type { Conversation } from '../../../domain/conversation';
 import { parseDocument } from '../../../domain/fields';
 import { paths, type ChatKey } from '../../../domain/paths';
 import { customerSchema, type Customer } from '../conversations/customer';
+import { conversationFrom } from '../conversations/store';
 import { readTogether } from '../readTogether';
 import type { Server } from '../server';
 import { serverPaths } from '../serverPaths';
@@ -24,9 +25,8 @@ export async function takeAgentTurn(server: Server, chat: ChatKey): Promise<void
     paths.conversation(chat),
     serverPaths.customer(chat),
   ]);
-  if (!snapshot.exists) return;
-  const conversation = parseDocument(conversationSchema, snapshot);
-  if (!isAgentDue(conversation)) return;
+  const conversation = conversationFrom(snapshot);
+  if (!conversation || !isAgentDue(conversation)) return;
 
   try {
     const dialogue = storedDialogueSchema.parse(snapshot.get('dialogue'));

@@ -2,7 +2,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { conversationSchema, type Conversation } from '../../../domain/conversation';
-import { parseDocument } from '../../../domain/fields';
 import { detectLanguage, type Language } from '../../../domain/language';
 import { paths, type ChatKey } from '../../../domain/paths';
 import { afterCustomerMessage } from '../../../domain/waiting';
@@ -10,7 +9,7 @@ import { readActiveUser } from '../company';
 import { readTogether } from '../readTogether';
 import type { Server } from '../server';
 import { saveCustomer, type Customer } from './customer';
-import { addMessage, saveChange, type NewMessage } from './store';
+import { addMessage, conversationFrom, saveChange, type NewMessage } from './store';
 
 export interface Incoming {
   chat: ChatKey;
@@ -37,7 +36,7 @@ export async function storeCustomerMessage(
   ] as const;
   const [storedChat, storedMessage] = await readTogether(server, wanted, transaction);
   if (storedMessage.exists) return 'duplicate';
-  const existing = storedChat.exists ? parseDocument(conversationSchema, storedChat) : null;
+  const existing = conversationFrom(storedChat);
 
   const outreacher = existing?.reachedOutBy
     ? await readActiveUser(server, { ...chat, userId: existing.reachedOutBy }, transaction)

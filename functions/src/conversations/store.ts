@@ -1,5 +1,5 @@
 // The one way to read and write a conversation, so that its derived fields never fall behind.
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 import {
@@ -17,14 +17,17 @@ import type { Server } from '../server';
 import { indexCustomerName } from './customer';
 
 /** Null when there is none, as after its customer was erased. */
+export function conversationFrom(snapshot: DocumentSnapshot): Conversation | null {
+  return snapshot.exists ? parseDocument(conversationSchema, snapshot) : null;
+}
+
 export async function readConversation(
   server: Pick<Server, 'db'>,
   chat: ChatKey,
   transaction?: Transaction,
 ): Promise<Conversation | null> {
   const ref = server.db.doc(paths.conversation(chat));
-  const snapshot = await (transaction ? transaction.get(ref) : ref.get());
-  return snapshot.exists ? parseDocument(conversationSchema, snapshot) : null;
+  return conversationFrom(await (transaction ? transaction.get(ref) : ref.get()));
 }
 
 /** Stores what a rule decided, and returns the conversation as it now stands. */

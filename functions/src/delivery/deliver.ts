@@ -1,10 +1,10 @@
 // Sends a chat's pending replies one at a time, oldest first. The thread itself is the queue.
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { conversationSchema } from '../../../domain/conversation';
 import { parseDocument } from '../../../domain/fields';
 import { paths, type ChatKey } from '../../../domain/paths';
 import { customerSchema } from '../conversations/customer';
+import { conversationFrom } from '../conversations/store';
 import { readTogether } from '../readTogether';
 import { runAll } from '../runAll';
 import type { Server } from '../server';
@@ -36,8 +36,8 @@ async function deliverOldest(server: Server, chat: ChatKey): Promise<'next' | 'w
     oldestPending(server, chat),
     readTogether(server, [paths.conversation(chat), serverPaths.customer(chat)]),
   ]);
-  if (!pending || !stored.exists) return 'wait';
-  const conversation = parseDocument(conversationSchema, stored);
+  const conversation = conversationFrom(stored);
+  if (!pending || !conversation) return 'wait';
   if (conversation.channel === 'whatsapp') {
     return deliverOverWhatsApp(
       server,

@@ -7,7 +7,9 @@ import { addMs } from '../../../domain/durations';
 import { parseDocument } from '../../../domain/fields';
 import type { Failure } from '../../../domain/message';
 import { paths } from '../../../domain/paths';
-import { isReplyWindowOpen } from '../../../domain/replyWindow';
+import { missesReplyWindow } from '../../../domain/replyWindow';
+import { templateSchema } from '../../../domain/template';
+import { hasRefused } from '../conversations/consent';
 import type { Customer } from '../conversations/customer';
 import { readFile, type MediaFile } from '../media/store';
 import { runAll } from '../runAll';
@@ -18,7 +20,7 @@ import { clearProblem, readNumberAt, type WhatsAppNumber } from '../whatsapp/num
 import { payloadOf } from '../whatsapp/payload';
 import { markRead } from '../whatsapp/readReceipts';
 import { trackingOf, type Attempt } from '../whatsapp/tracking';
-import { replySchema, type Reply } from './progress';
+import { nextAttempt, replySchema, type Reply } from './progress';
 import { applyReceipt } from './receipts';
 import { failAttempt } from './refusals';
 
@@ -53,7 +55,7 @@ export async function deliverOverWhatsApp(
   const claimMs = CLAIM_TIMEOUTS * server.whatsapp.timeoutMs;
   if (claimedAt) return addMs(claimedAt, claimMs) > now ? 'wait' : fail('maybe_sent');
   if (retryAt && retryAt > now) return 'wait';
-  if (isTooLate(reply, conversation, now)) return fail('window_closed');
+  if (missesReplyWindow(reply, conversation, now)) return fail('window_closed');
 
   const [number, photo] = await Promise.all([
     readNumberAt(server, conversation),
@@ -62,9 +64,7 @@ export async function deliverOverWhatsApp(
   if (!number) return fail('channel_down');
   if (!customer.phone && !customer.whatsappUserId) return fail('unreachable');
   if (reply.imageUrl && !photo) return fail('media_refused');
-  if (customer.marketing === 'opted_out' && (await isMarketing(server, tried.tenantId, reply))) {
-    return fail('opted_out');
-  }
+  if (await isRefusedTemplate(server, tried.tenantId, customer, reply)) return fail('opted_out');
 
   const claim = await updateIfUnchanged(pending, { claimedAt: server.now() });
   if (claim)
@@ -72,20 +72,20 @@ export async function deliverOverWhatsApp(
   return 'next';
 }
 
-/** Only a template may be sent once the window has shut. */
-export function isTooLate(reply: Reply, conversation: Conversation, now: Date): boolean {
-  return reply.template === null && !isReplyWindowOpen(conversation, now);
-}
-
-async function isMarketing(
+/** The customer may have opted out since the template was queued. */
+async function isRefusedTemplate(
   server: Server,
   tenantId: string,
+  customer: Customer,
   { template }: Reply,
 ): Promise<boolean> {
   if (!template) return false;
   const templates = server.db.collection(paths.templates(tenantId));
-  const { docs } = await templates.where('name', '==', template.name).limit(1).get();
-  return docs[0]?.get('category') === 'marketing';
+  const { docs } = await templates.where('name', '==', template.name).get();
+  return docs
+    .map((doc) => parseDocument(templateSchema, doc))
+    .filter(({ languageCode }) => languageCode === template.languageCode)
+    .some((stored) => hasRefused(customer, stored));
 }
 
 async function sendClaimed(server: Server, claim: Version, sending: Sending): Promise<void> {
@@ -106,12 +106,7 @@ async function sendClaimed(server: Server, claim: Version, sending: Sending): Pr
   if (failureOf(answer.fault) !== 'whatsapp_busy' || pauseMs === undefined) {
     return failAttempt(server, number, tried, { fault: answer.fault, at });
   }
-  await updateIfUnchanged(claim, {
-    attempt: reply.attempt + 1,
-    claimedAt: null,
-    backoffs: reply.backoffs + 1,
-    retryAt: addMs(at, pauseMs),
-  });
+  await updateIfUnchanged(claim, nextAttempt(reply, addMs(at, pauseMs)));
 }
 
 /** Answers with WhatsApp's id for the reply, or with what went wrong. */

@@ -16,6 +16,15 @@ export const replySchema = messageSchema.extend({
 });
 export type Reply = z.infer<typeof replySchema>;
 
+/** Queues a reply again: after a backoff until `retryAt`, or with null at once, for its author. */
+export function nextAttempt(
+  reply: Reply,
+  retryAt: Date | null,
+): Pick<Reply, 'attempt' | 'claimedAt' | 'backoffs' | 'retryAt'> {
+  const backoffs = retryAt ? reply.backoffs + 1 : 0;
+  return { attempt: reply.attempt + 1, claimedAt: null, backoffs, retryAt };
+}
+
 export type Receipt = { at: Date; attempt?: number; wamid?: string } & (
   { status: 'sent' | 'delivered' | 'read' } | { status: 'failed'; failure: Failure }
 );

@@ -15,7 +15,7 @@ import { readFile, type MediaFile } from '../media/store';
 import { runAll } from '../runAll';
 import type { Server } from '../server';
 import { updateIfUnchanged, type Version } from '../updateIfUnchanged';
-import { asWhatsAppError, failureOf, WhatsAppError } from '../whatsapp/errors';
+import { asWhatsAppError, deservesRetry, WhatsAppError } from '../whatsapp/errors';
 import { clearProblem, readNumberAt, type WhatsAppNumber } from '../whatsapp/numbers';
 import { payloadOf } from '../whatsapp/payload';
 import { markRead } from '../whatsapp/readReceipts';
@@ -103,7 +103,7 @@ async function sendClaimed(server: Server, claim: Version, sending: Sending): Pr
   }
 
   const pauseMs = server.whatsapp.backoffMs[reply.backoffs];
-  if (failureOf(answer.fault) !== 'whatsapp_busy' || pauseMs === undefined) {
+  if (!deservesRetry(answer.fault, reply.backoffs) || pauseMs === undefined) {
     return failAttempt(server, number, tried, { fault: answer.fault, at });
   }
   await updateIfUnchanged(claim, nextAttempt(reply, addMs(at, pauseMs)));

@@ -39,11 +39,16 @@ function stageOf({ deliveryState, failure, readAt }: Progress): number {
   return STAGES.indexOf(failure === 'maybe_sent' ? failure : deliveryState);
 }
 
+function isOutdated(reply: Reply, { status, attempt = reply.attempt }: Receipt): boolean {
+  if (status === 'failed') return attempt < reply.attempt;
+  // A try that WhatsApp answered with an error may have gone out, and then no other must follow.
+  if (status === 'sent') return attempt < reply.attempt - reply.backoffs;
+  return false;
+}
+
 /** Null when the receipt tells nothing new. */
 export function progressAfter(reply: Reply, receipt: Receipt): Progress | null {
-  const reachedCustomer = receipt.status === 'delivered' || receipt.status === 'read';
-  const isOfEarlierAttempt = (receipt.attempt ?? reply.attempt) < reply.attempt;
-  if (isOfEarlierAttempt && !reachedCustomer) return null;
+  if (isOutdated(reply, receipt)) return null;
 
   const progress: Progress = {
     deliveryState: receipt.status === 'read' ? 'delivered' : receipt.status,

@@ -31,10 +31,12 @@ const PROBLEMS: [ProblemReason, Fault[]][] = [
 ];
 
 const RATE_LIMITS = [4, 429, 80007, 130429, 131056];
-const OUTAGES = [1, 2, 131000, 131016, 131057, 133004];
+const OUTAGES = [2, 131016, 131057, 133004];
+const UNEXPLAINED: Fault[] = [1, 131000];
+const RETRIES_WHEN_UNEXPLAINED = 2;
 
 const FAILURES: [Failure, Fault[]][] = [
-  ['whatsapp_busy', ['unreached', ...RATE_LIMITS, ...OUTAGES]],
+  ['whatsapp_busy', ['unreached', ...RATE_LIMITS, ...OUTAGES, ...UNEXPLAINED]],
   ['maybe_sent', ['unanswered']],
   ['window_closed', [131047]],
   ['unreachable', [130472, 130497, 131021, 131026, 131062]],
@@ -52,4 +54,10 @@ export function problemOf(fault: Fault): ProblemReason | null {
 export function failureOf(fault: Fault): Failure {
   if (problemOf(fault)) return 'channel_down';
   return FAILURES.find(([, faults]) => faults.includes(fault))?.[0] ?? 'refused';
+}
+
+/** Whether a send is tried again after this fault, given how often it has been already. */
+export function deservesRetry(fault: Fault, retries: number): boolean {
+  if (UNEXPLAINED.includes(fault)) return retries < RETRIES_WHEN_UNEXPLAINED;
+  return failureOf(fault) === 'whatsapp_busy';
 }

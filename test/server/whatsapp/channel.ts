@@ -18,6 +18,7 @@ import { aTestServer } from '../../support/testServer';
 export const META = {
   badToken: 190,
   rateLimit: 130429,
+  unexplained: 131000,
   outage: 131016,
   unreachable: 131026,
   unpaid: 131042,

@@ -2,6 +2,7 @@ import { serve } from '../../../dev/serve';
 import { MINUTE_MS } from '../../../domain/durations';
 import { resumeDeliveries } from '../../../functions/src/delivery/deliver';
 import { serverPaths } from '../../../functions/src/serverPaths';
+import { WhatsAppError } from '../../../functions/src/whatsapp/errors';
 import { aChannelWithQuestion, META } from './channel';
 
 const refusal = (code) => ({ kind: 'refuse', code });
@@ -44,6 +45,33 @@ describe('a rate limit', () => {
     for (let sweeps = 0; sweeps < 5; sweeps++) await sweepAfter(channel, 5);
 
     expect(await channel.replies()).toMatchObject([{ failure: 'whatsapp_busy' }]);
+  });
+});
+
+describe('an error that WhatsApp does not explain', () => {
+  it('fails the reply at the third', async () => {
+    const channel = await aChannelWithQuestion();
+    channel.whatsapp.faults.sends.push(...Array(3).fill(refusal(META.unexplained)));
+    await channel.reply();
+
+    for (let sweeps = 0; sweeps < 2; sweeps++) await sweepAfter(channel, 1);
+
+    expect(await channel.replies()).toMatchObject([{ failure: 'whatsapp_busy' }]);
+  });
+
+  it('brings no second send once a receipt says that the first went out', async () => {
+    const channel = await aChannelWithQuestion();
+    const { send } = channel.server.whatsapp;
+    jest.spyOn(channel.server.whatsapp, 'send').mockImplementationOnce(async (...request) => {
+      await send(...request);
+      throw new WhatsAppError(META.unexplained);
+    });
+    await channel.reply();
+    await channel.receipt('sent');
+
+    await sweepAfter(channel, 1);
+
+    expect(channel.onHerPhone()).toHaveLength(1);
   });
 });
 

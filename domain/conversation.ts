@@ -78,7 +78,13 @@ export const conversationSchema = z.object({
   /** Since when the agent owes a turn. The sweep finds turns that a crash left undone by it. */
   agentDueAt: orNull(instantSchema),
   /** The wait that ended last and the replies that ended it. If they all fail, it resumes. */
-  lastAnswer: orNull(z.object({ waitingSince: instantSchema, messageIds: z.array(idSchema) })),
+  lastAnswer: orNull(
+    z.object({
+      waitingSince: instantSchema,
+      handledArrivals: orNull(z.int()),
+      messageIds: z.array(idSchema),
+    }),
+  ),
   /** The colleague who reached out while the chat was closed. The answer goes to them. */
   reachedOutBy: orNull(idSchema),
   /** The sweep has found this wait past the reply target, and has reminded the holder. */

@@ -71,6 +71,19 @@ describe('a reply', () => {
     expect(failed(sent(waiting, aReply()), aReply()).waitingSince).toEqual(ASKED_AT);
   });
 
+  it('leaves its question open for the agent when it fails after being accepted', () => {
+    expect(failed(sent(waiting, aReply()), aReply()).handledArrivals).toBe(0);
+  });
+
+  it('resumes a wait that was stored without its count of arrivals', () => {
+    const lastAnswer = { waitingSince: ASKED_AT, messageIds: ['reply'] };
+
+    expect(failed(aConversation({ handledArrivals: 1, lastAnswer }), aReply())).toMatchObject({
+      waitingSince: ASKED_AT,
+      handledArrivals: 1,
+    });
+  });
+
   it('resumes no wait when it fails but the next one got through', () => {
     const answeredTwice = sent(sent(waiting, aReply()), aReply({ id: 'second' }));
 

@@ -82,8 +82,8 @@ export function afterReplySent(
 }
 
 function answerWith(conversation: Conversation, messageId: string): Conversation['lastAnswer'] {
-  const { waitingSince, lastAnswer } = conversation;
-  if (waitingSince !== null) return { waitingSince, messageIds: [messageId] };
+  const { waitingSince, handledArrivals, lastAnswer } = conversation;
+  if (waitingSince !== null) return { waitingSince, handledArrivals, messageIds: [messageId] };
   if (lastAnswer === null) return null;
   const messageIds = [...lastAnswer.messageIds, messageId].slice(0, REMEMBERED_REPLIES);
   return { ...lastAnswer, messageIds };
@@ -108,6 +108,7 @@ function withoutAnswer(conversation: Conversation, messageId: string): Partial<C
   return {
     lastAnswer: null,
     waitingSince: earlier(lastAnswer.waitingSince, waitingSince ?? lastAnswer.waitingSince),
+    handledArrivals: lastAnswer.handledArrivals ?? conversation.handledArrivals,
   };
 }
 

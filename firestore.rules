@@ -90,12 +90,12 @@ service cloud.firestore {
       }
 
       match /conversations/{conversationId} {
-        match /messages/{messageId} {
-          function holdsChat() {
-            let chat = get(/databases/$(database)/documents/tenants/$(tenantId)/conversations/$(conversationId)).data;
-            return chat.state == 'human' && chat.assigneeId == request.auth.uid;
-          }
+        function holdsChat() {
+          let chat = get(/databases/$(database)/documents/tenants/$(tenantId)/conversations/$(conversationId)).data;
+          return chat.state == 'human' && chat.assigneeId == request.auth.uid;
+        }
 
+        match /messages/{messageId} {
           function isTextReply(message) {
             return message.imageUrl == null && isText(message.body, 4096);
           }
@@ -122,6 +122,17 @@ service cloud.firestore {
 
           allow read: if isMember();
           allow create: if isMember() && holdsChat() && isId(messageId) && isOwnReply(request.resource.data);
+        }
+
+        // How many of the customer's messages had reached the phone when a reply was written.
+        match /seenAtReply/{messageId} {
+          function isOwnCount(seen) {
+            return hasExactly(seen, ['staffId', 'arrivals'])
+              && seen.staffId == request.auth.uid
+              && seen.arrivals is int && seen.arrivals >= 0;
+          }
+
+          allow create: if isMember() && holdsChat() && isId(messageId) && isOwnCount(request.resource.data);
         }
 
         match /notes/{noteId} {

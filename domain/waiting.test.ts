@@ -26,9 +26,9 @@ const waiting = aConversation({
 });
 
 const aReply = (facts = {}) => aMessage({ id: 'reply', author: 'staff', ...facts });
-const sent = (chat, reply, arrivedSince = null) => ({
+const sent = (chat, reply, unseen = null) => ({
   ...chat,
-  ...afterReplySent(chat, reply, arrivedSince).fields,
+  ...afterReplySent(chat, reply, unseen).fields,
 });
 const failed = (chat, reply) => ({ ...chat, ...afterReplyFailed(chat, reply).fields });
 

@@ -52,28 +52,27 @@ export function afterCustomerMessage(
 
 /**
  * The channel accepted a reply.
- * `arrivedSince` is the first customer message that came after the reply was written, if one did.
+ * `unseen` is the first customer message that its author had not seen, if there is one.
  */
 export function afterReplySent(
   conversation: Conversation,
   reply: Message,
-  arrivedSince: Message | null,
+  unseen: Message | null,
 ): Change {
   // After a notice the inbox still shows what the customer asked.
   if (reply.isNotice) return NO_CHANGE;
 
   // A reply that is accepted after later messages have been answered changes nothing.
   const { waitingSince } = conversation;
-  if (arrivedSince && (waitingSince === null || waitingSince > arrivedSince.sentAt))
-    return NO_CHANGE;
+  if (unseen && (waitingSince === null || waitingSince > unseen.sentAt)) return NO_CHANGE;
 
-  const isLatest = !arrivedSince && reply.sentAt >= conversation.lastMessageAt;
+  const isLatest = !unseen && reply.sentAt >= conversation.lastMessageAt;
   const shown = isLatest ? { preview: previewOf(reply), lastMessageAt: reply.sentAt } : {};
-  const answeredArrivals = arrivedSince?.arrival ? arrivedSince.arrival - 1 : conversation.arrivals;
+  const answeredArrivals = unseen?.arrival ? unseen.arrival - 1 : conversation.arrivals;
   return {
     fields: {
       ...shown,
-      waitingSince: arrivedSince?.sentAt ?? null,
+      waitingSince: unseen?.sentAt ?? null,
       overdue: false,
       handledArrivals: Math.max(conversation.handledArrivals, answeredArrivals),
       lastAnswer: answerWith(conversation, reply.id),

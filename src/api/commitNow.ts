@@ -6,7 +6,7 @@ import { runTransaction, type Firestore, type Transaction } from 'firebase/fires
  */
 export async function commitNow(
   firestore: Firestore,
-  write: (transaction: Transaction) => Transaction,
+  write: (transaction: Transaction) => unknown,
 ): Promise<void> {
   await runTransaction(firestore, (transaction) => Promise.resolve(write(transaction)), {
     maxAttempts: 1,

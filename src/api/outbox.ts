@@ -6,6 +6,7 @@ import {
   serverTimestamp,
   type DocumentData,
   type DocumentReference,
+  type Transaction,
 } from 'firebase/firestore';
 
 import { conversationSchema, type Conversation } from '../../domain/conversation';
@@ -52,11 +53,18 @@ export function createOutboxApi(
     return doc(firestore, collectionOf({ tenantId, conversationId }), id);
   }
 
+  function store(transaction: Transaction, entry: OutboxEntry): void {
+    const { id: messageId, conversationId, kind, seenArrivals } = entry;
+    transaction.set(documentOf(entry), fieldsOf(entry, userId));
+    if (kind === 'note' || seenArrivals === null) return;
+    const seen = doc(firestore, paths.seenAtReply({ tenantId, conversationId, messageId }));
+    transaction.set(seen, { staffId: userId, arrivals: seenArrivals });
+  }
+
   return {
     async write(entry) {
       try {
-        const fields = fieldsOf(entry, userId);
-        await commitNow(firestore, (transaction) => transaction.set(documentOf(entry), fields));
+        await commitNow(firestore, (transaction) => store(transaction, entry));
         return 'stored';
       } catch (error) {
         if (isRefusal(error) || isMalformed(error)) return 'refused';

@@ -7,6 +7,7 @@ import { newId } from '../api/newId';
 import { reportProblem } from '../reportProblem';
 import type { Content } from '../stores/outboxStore';
 import { showToast } from '../stores/toastStore';
+import { useConversation } from './useConversation';
 import { useOutbox } from './useOutbox';
 import { useSession } from './useSession';
 
@@ -17,6 +18,7 @@ export function useQueue(conversationId: string): Queue {
   const { t } = useTranslation();
   const { backend } = useSession();
   const { outbox } = useOutbox();
+  const seenArrivals = useConversation(conversationId).data?.arrivals ?? null;
   const isSaving = useRef(false);
 
   return async (content, language) => {
@@ -24,7 +26,8 @@ export function useQueue(conversationId: string): Queue {
     if (isSaving.current) return false;
     isSaving.current = true;
     try {
-      await outbox.getState().queue({ id: newId(backend), conversationId, language, ...content });
+      const entry = { id: newId(backend), conversationId, language, seenArrivals, ...content };
+      await outbox.getState().queue(entry);
       return true;
     } catch (error) {
       reportProblem('saving to the outbox', error);

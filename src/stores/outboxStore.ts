@@ -26,6 +26,8 @@ const entrySchema = z.object({
   /** Decides the order, which the phone's clock cannot be trusted with. */
   position: z.int(),
   queuedAt: instantSchema,
+  /** How many of the customer's messages had reached this phone. A reply answers no later one. */
+  seenArrivals: orNull(z.int()),
   /** Set once a photo is uploaded. */
   imageUrl: orNull(z.string()),
   /** Why it failed. Null while it waits its turn. */
@@ -34,7 +36,7 @@ const entrySchema = z.object({
 export type OutboxEntry = z.infer<typeof entrySchema>;
 
 export type Content = { kind: 'reply' | 'note'; body: string } | { kind: 'photo'; uri: string };
-type NewEntry = Pick<OutboxEntry, 'id' | 'conversationId' | 'language'> & Content;
+type NewEntry = Pick<OutboxEntry, 'id' | 'conversationId' | 'language' | 'seenArrivals'> & Content;
 
 export interface OutboxState {
   /** Oldest first. */

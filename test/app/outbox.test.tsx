@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { hoursBefore } from '../support/builders';
 import { anOpenChat, replyInput, sendReply } from '../support/app/composer';
 import { tap, typeInto } from '../support/app/gestures';
 import { openChat } from '../support/app/inbox';
+import { hoursBefore } from '../support/builders';
 
 const text = (body: string) => ({ text: { body } });
 
@@ -31,6 +31,32 @@ it('sends queued replies in order after a restart, with their chat unopened', as
   await phone.goOnline();
 
   await expectOnWhatsApp(text('One'), text('Two'), text('Three'));
+});
+
+it('leaves a customer waiting whose question came while the reply was queued offline', async () => {
+  const { company, chat, phone, customerWrites, expectReplies } = await anOpenChat();
+  await phone.goOffline();
+  await sendReply('On my way');
+  await customerWrites('Do you have it in white?');
+
+  await phone.goOnline();
+
+  await expectReplies({ deliveryState: 'delivered' });
+  expect(await company.readChat(chat)).toMatchObject({
+    waitingSince: expect.any(Date),
+    preview: { text: 'Do you have it in white?' },
+  });
+});
+
+it('ends the wait for a question that was on the screen when the reply was written', async () => {
+  const { company, chat, customerWrites, expectReplies } = await anOpenChat();
+  await customerWrites('Do you have it in white?');
+  await screen.findByText('Do you have it in white?');
+
+  await sendReply('Yes, we do');
+
+  await expectReplies({ deliveryState: 'delivered' });
+  expect(await company.readChat(chat)).toMatchObject({ waitingSince: null });
 });
 
 it('delivers a reply once, and shows it as sent, when the acknowledgement was lost', async () => {

@@ -78,6 +78,29 @@ describe('a reply', () => {
   });
 });
 
+describe('the count of what a reply’s author had seen', () => {
+  function seen({ by = 'sara', id = randomUUID(), ...fields } = {}) {
+    const count = doc(as(by), `tenants/dune/conversations/held/seenAtReply/${id}`);
+    return verdictOn(setDoc(count, { staffId: by, arrivals: 1, ...fields }));
+  }
+
+  it.each([
+    ['from a colleague who does not hold the chat', { by: 'omar' }],
+    ["in a colleague's name", { staffId: 'omar' }],
+    ['that is no whole number', { arrivals: 0.5 }],
+    ['below zero', { arrivals: -1 }],
+    ['with another field', { body: 'Hello' }],
+  ])('is refused %s', async (_name, fact) => {
+    expect(await seen()).toBe('allowed');
+    expect(await seen(fact)).toBe('refused');
+  });
+
+  it('cannot be changed', async () => {
+    expect(await seen({ id: 'once' })).toBe('allowed');
+    expect(await seen({ id: 'once', arrivals: 2 })).toBe('refused');
+  });
+});
+
 describe('a note', () => {
   it('can come from a colleague who does not hold the chat', async () => {
     expect(await note({ by: 'omar' })).toBe('allowed');

@@ -12,6 +12,7 @@ import { parseDocument } from '../../../domain/fields';
 import { addDays, localDate } from '../../../domain/localTime';
 import { inThreadOrder, messageSchema, type Message } from '../../../domain/message';
 import { paths } from '../../../domain/paths';
+import { firstUnseenArrival } from '../conversations/unseenArrivals';
 import { freeSlotsOn } from '../outcomes/slots';
 import { readTogether } from '../readTogether';
 import type { Server } from '../server';
@@ -45,8 +46,30 @@ export async function readEndOfThread(
   return inThreadOrder(await readMessages(latest));
 }
 
+/** `owesReply` is false when a colleague has answered everything, so the agent has nothing to say. */
+export async function readUnanswered(
+  server: Server,
+  conversation: Conversation,
+  endOfThread: Message[],
+): Promise<{ unanswered: Message[]; owesReply: boolean }> {
+  const unhandled = await readUnhandled(server, conversation, endOfThread);
+  // A colleague's reply ends the wait only once it is accepted, which may be after this turn.
+  const onItsWay = endOfThread.findLast(
+    ({ author, deliveryState }) => author === 'staff' && deliveryState === 'pending',
+  );
+  if (!onItsWay) {
+    const owesReply = unhandled.length > 0 || conversation.waitingSince !== null;
+    return { unanswered: unhandled, owesReply };
+  }
+
+  const unseen = await firstUnseenArrival(server, conversation, onItsWay);
+  const firstOpen = unseen?.arrival ?? Infinity;
+  const unanswered = unhandled.filter(({ arrival }) => arrival !== null && arrival >= firstOpen);
+  return { unanswered, owesReply: unanswered.length > 0 };
+}
+
 /** The customer's messages that nobody has dealt with, in order of arrival. */
-export async function readArrivals(
+async function readUnhandled(
   server: Server,
   conversation: Conversation,
   endOfThread: Message[],

@@ -4,21 +4,18 @@ import type { Message } from '../../../domain/message';
 import { CLOSE_AFTER_MS } from '../../../domain/ownership';
 import { dialogueSchema, type Dialogue } from './dialogue';
 
-export interface Resumed {
+interface Resumed {
   dialogue: Dialogue;
-  unanswered: Message[];
   /** A colleague handed the chat back, and the customer has not written since. */
   wasHandedBack: boolean;
-  /** False when a colleague has answered everything, so the agent has nothing to say. */
-  owesReply: boolean;
 }
 
-/** `thread` is the end of the thread and `arrived` the unhandled arrivals, both oldest first. */
+/** `thread` is the end of the thread, oldest first. */
 export function resume(
   stored: Dialogue,
   conversation: Conversation,
   thread: Message[],
-  arrived: Message[],
+  unanswered: Message[],
   now: Date,
 ): Resumed {
   const line = thread.findLast(
@@ -46,18 +43,10 @@ export function resume(
       }
     : current;
 
-  // A colleague's reply ends the wait only once it is delivered, which may be after this turn.
-  const onItsWay = thread.findLast(
-    ({ author, deliveryState }) => author === 'staff' && deliveryState === 'pending',
-  );
-  const unanswered = arrived.filter((message) => !onItsWay || arrivedAfter(message, onItsWay));
-
   return {
     dialogue: { ...dialogue, seenLineId: line?.id ?? stored.seenLineId, updatedAt: now },
-    unanswered,
     wasHandedBack:
       handBack !== undefined && !unanswered.some((message) => arrivedAfter(message, handBack)),
-    owesReply: unanswered.length > 0 || (conversation.waitingSince !== null && !onItsWay),
   };
 }
 

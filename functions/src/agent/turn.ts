@@ -12,7 +12,7 @@ import { serverPaths } from '../serverPaths';
 import { commitFailure, commitResponse, commitSilence, isAgentDue, isReachable } from './commit';
 import type { Situation } from './decide/decision';
 import { dialogueSchema, type Dialogue } from './dialogue';
-import { readArrivals, readEndOfThread, readFreeSlots, readSetting } from './reads';
+import { readEndOfThread, readFreeSlots, readSetting, readUnanswered } from './reads';
 import type { Helpers } from './respond';
 import { resume } from './resume';
 
@@ -50,14 +50,8 @@ async function answer(
     // Loading builds the word tables, which functions that never take a turn must not wait for.
     import('./respond'),
   ]);
-  const arrived = await readArrivals(server, conversation, thread);
-  const { dialogue, unanswered, wasHandedBack, owesReply } = resume(
-    stored,
-    conversation,
-    thread,
-    arrived,
-    setting.now,
-  );
+  const { unanswered, owesReply } = await readUnanswered(server, conversation, thread);
+  const { dialogue, wasHandedBack } = resume(stored, conversation, thread, unanswered, setting.now);
   if (!owesReply) return commitSilence(server, conversation, dialogue);
 
   const isOnWhatsApp = conversation.channel === 'whatsapp';

@@ -2,10 +2,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { parseDocument } from '../../../domain/fields';
-import { messageSchema, type Message } from '../../../domain/message';
+import type { Message } from '../../../domain/message';
 import { paths, type MessageKey } from '../../../domain/paths';
 import { afterReplyFailed, afterReplySent } from '../../../domain/waiting';
 import { readConversation, saveChange } from '../conversations/store';
+import { firstUnseenArrival } from '../conversations/unseenArrivals';
 import { nextSequence } from '../conversations/visitorSequence';
 import type { Server } from '../server';
 import { marksOf, readRecord, saveRecord } from '../whatsapp/messageRecords';
@@ -47,13 +48,15 @@ async function accept(
     wamid ? readRecord(server, key.tenantId, wamid, transaction) : null,
   ]);
   if (!conversation) return {};
-  const arrivedSince = await firstArrivalAfter(server, key, reply.sentAt);
+  // Every arrival writes the conversation, so our lock on that keeps this answer true. Inside the
+  // transaction, the query would also lock out other messages and their receipts.
+  const unseen = await firstUnseenArrival(server, conversation, reply);
   const shownToVisitor =
     conversation.channel === 'webchat'
       ? { sequence: await nextSequence(server, transaction, key) }
       : {};
 
-  saveChange(server, transaction, conversation, afterReplySent(conversation, reply, arrivedSince));
+  saveChange(server, transaction, conversation, afterReplySent(conversation, reply, unseen));
   if (!record) return shownToVisitor;
   saveRecord(server, transaction, { ...record, ...key, attempt });
   return { reaction: marksOf(record).reaction };
@@ -68,18 +71,4 @@ async function resumeWait(
   const conversation = await readConversation(server, key, transaction);
   if (conversation)
     saveChange(server, transaction, conversation, afterReplyFailed(conversation, reply));
-}
-
-/**
- * Every arrival writes the conversation, so the caller's lock on that keeps this answer true.
- * Inside the transaction, the query would also lock out other messages and their receipts.
- */
-async function firstArrivalAfter(
-  server: Server,
-  key: MessageKey,
-  time: Date,
-): Promise<Message | null> {
-  const arrivals = server.db.collection(paths.messages(key)).where('receivedAt', '>', time);
-  const { docs } = await arrivals.orderBy('receivedAt').limit(1).get();
-  return docs[0] ? parseDocument(messageSchema, docs[0]) : null;
 }

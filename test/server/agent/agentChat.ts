@@ -1,5 +1,6 @@
 // One customer's chat with the agent on a test server. No trigger fires unless a test settles them.
 import { chatKeyOf } from '../../../domain/conversation';
+import { paths } from '../../../domain/paths';
 import { actOnConversation } from '../../../functions/src/actions/act';
 import { takeAgentTurn } from '../../../functions/src/agent/turn';
 import { customerWrites } from '../../support/customer';
@@ -25,6 +26,13 @@ export async function anAgentChat({ server, company, settle }, script = {}) {
       actOnConversation(server, company.sara, { conversationId: chat.id, action }),
     saraReplies: (body: string) =>
       company.addMessage(chat, { author: 'staff', staffId: company.sara.id, body }),
+    /** A reply from her outbox, written when so many of the customer's messages had reached her. */
+    async saraRepliesHavingSeen(arrivals: number) {
+      const staffId = company.sara.id;
+      const { id } = await company.addMessage(chat, { author: 'staff', staffId, body: 'Done.' });
+      const seen = paths.seenAtReply({ ...chatKeyOf(chat), messageId: id });
+      await server.db.doc(seen).set({ staffId, arrivals });
+    },
     read: () => company.readChat(chat),
     async agentReplies() {
       const thread = await company.readThread(chat);

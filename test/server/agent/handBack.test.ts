@@ -42,6 +42,15 @@ it('answers a question that the colleague left open', async () => {
   expect(await chat.handBack()).toEqual([expect.stringContaining('14 Falcon Street')]);
 });
 
+it('answers a question that the colleague had not seen when they wrote', async () => {
+  const chat = await aChatWithSara(['a person please']);
+  const { arrivals } = await chat.read();
+  await chat.writes('Where are you?');
+  await chat.saraRepliesHavingSeen(arrivals);
+
+  expect(await chat.handBack()).toEqual([expect.stringContaining('14 Falcon Street')]);
+});
+
 it('speaks to a customer whom nobody has answered', async () => {
   const chat = await aChatWithSara(['a person please']);
 

@@ -2,8 +2,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomInt } from 'node:crypto';
 
-import { DESK_URL } from '../../../dev/addresses';
+import { DESK_URL, WEBHOOK_URL } from '../../../dev/addresses';
 import type { ChatScript } from '../../../dev/demo/chat';
+import { messageWebhook, postWebhook } from '../../../dev/standIns/whatsapp/webhooks';
 import { aLiveCompany } from '../liveCompany';
 import { tap, typeInto } from './gestures';
 import { openChat } from './inbox';
@@ -30,6 +31,7 @@ export async function anOpenChat(
   const [firstMessage] = await company.readThread(chat);
   await screen.findByText(firstMessage.body);
 
+  const customer = { phoneNumberId: company.location.phoneNumberId, phone: number };
   const storedReplies = async () =>
     (await company.readThread(chat)).filter(({ author }) => author === 'staff');
 
@@ -42,6 +44,7 @@ export async function anOpenChat(
     company,
     chat,
     phone,
+    customerWrites: (text: string) => postWebhook(WEBHOOK_URL, messageWebhook(customer, text)),
     /** Each waits until exactly these are there, in this order. */
     expectReplies: (...replies: object[]) =>
       waitFor(async () => expect(await storedReplies()).toMatchObject(replies)),

@@ -19,6 +19,12 @@ import { sayHandover } from './say/handover';
 const FAILURES_BEFORE_HANDOVER = 3;
 const FAILURE: Handover = { reason: 'agent_failed', priority: 'normal' };
 
+/**
+ * `dropped`: a colleague took over, or a newer turn will answer.
+ * `outdated`: a colleague's reply was accepted meanwhile, so there may be less to answer.
+ */
+export type TurnEnd = 'replied' | 'silent' | 'slot_unavailable' | 'dropped' | 'outdated';
+
 /** The fields that the agent keeps on a conversation for itself. */
 interface AgentFields {
   dialogue?: Dialogue;
@@ -33,23 +39,36 @@ export function isReachable(conversation: Conversation): boolean {
   return conversation.channel === 'whatsapp' || conversation.hasPhone;
 }
 
-/** Null when the turn is no longer wanted: a colleague took over, or a newer turn will answer. */
-function ifStillDue<Result>(
+/** A newer message has a turn of its own, and so has a Hand back after a short Take over. */
+function isSameTurn(read: Conversation, current: Conversation): boolean {
+  return (
+    isAgentDue(current) &&
+    current.arrivals === read.arrivals &&
+    current.agentDueAt?.getTime() === read.agentDueAt?.getTime()
+  );
+}
+
+function isSameWait(read: Conversation, current: Conversation): boolean {
+  return (
+    current.handledArrivals === read.handledArrivals &&
+    (current.waitingSince === null) === (read.waitingSince === null)
+  );
+}
+
+function ifStillDue(
   server: Server,
   read: Conversation,
   commit: (
     transaction: Transaction,
     conversation: Conversation,
     failedTurns: number,
-  ) => Result | Promise<Result>,
-): Promise<Result | null> {
+  ) => TurnEnd | Promise<TurnEnd>,
+): Promise<TurnEnd> {
   return server.db.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(server.db.doc(paths.conversation(chatKeyOf(read))));
     const conversation = conversationFrom(snapshot);
-    if (!conversation) return null;
-    if (!isAgentDue(conversation) || conversation.arrivals !== read.arrivals) return null;
-    // Taken over and handed back in the meantime: that Hand back has a turn of its own.
-    if (conversation.agentDueAt?.getTime() !== read.agentDueAt?.getTime()) return null;
+    if (!conversation || !isSameTurn(read, conversation)) return 'dropped';
+    if (!isSameWait(read, conversation)) return 'outdated';
     return commit(transaction, conversation, Number(snapshot.get('failedTurns') ?? 0));
   });
 }
@@ -72,7 +91,7 @@ export function commitResponse(
   read: Conversation,
   location: Location,
   response: Response,
-): Promise<'done' | 'slot_unavailable' | null> {
+): Promise<TurnEnd> {
   const { reply, dialogue, outcome, marketing, handover } = response;
   return ifStillDue(server, read, async (transaction, current) => {
     const newName = current.customerName ? null : dialogue.details.name;
@@ -115,34 +134,30 @@ export function commitResponse(
       { fields: { ...fields, ...named, ...answered }, event },
       { dialogue, failedTurns: 0 },
     );
-    return 'done';
+    return 'replied';
   });
 }
 
-export async function commitSilence(
+export function commitSilence(
   server: Server,
   read: Conversation,
   dialogue: Dialogue,
-): Promise<void> {
-  await ifStillDue(server, read, (transaction, conversation) =>
-    save(
-      server,
-      transaction,
-      conversation,
-      { fields: { agentDueAt: null } },
-      { dialogue, failedTurns: 0 },
-    ),
-  );
+): Promise<TurnEnd> {
+  return ifStillDue(server, read, (transaction, conversation) => {
+    const noLongerDue = { fields: { agentDueAt: null } };
+    save(server, transaction, conversation, noLongerDue, { dialogue, failedTurns: 0 });
+    return 'silent';
+  });
 }
 
 /** The turn stays due, so the sweep tries again, until the third failure hands the chat over. */
-export async function commitFailure(server: Server, read: Conversation): Promise<void> {
+export async function commitFailure(server: Server, read: Conversation): Promise<TurnEnd> {
   // The location may be the very thing that cannot be read.
   const location = await readLocation(server, read).catch(() => null);
-  await ifStillDue(server, read, (transaction, conversation, failedTurns) => {
+  return ifStillDue(server, read, (transaction, conversation, failedTurns) => {
     if (failedTurns + 1 < FAILURES_BEFORE_HANDOVER) {
       save(server, transaction, conversation, NO_CHANGE, { failedTurns: failedTurns + 1 });
-      return;
+      return 'silent';
     }
     const notice = sayHandover(FAILURE, conversation.language, {
       location,
@@ -161,5 +176,6 @@ export async function commitFailure(server: Server, read: Conversation): Promise
       handOver(conversation, FAILURE.reason, FAILURE.priority),
       { failedTurns: 0 },
     );
+    return 'replied';
   });
 }

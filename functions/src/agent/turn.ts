@@ -9,7 +9,14 @@ import { conversationFrom } from '../conversations/store';
 import { readTogether } from '../readTogether';
 import type { Server } from '../server';
 import { serverPaths } from '../serverPaths';
-import { commitFailure, commitResponse, commitSilence, isAgentDue, isReachable } from './commit';
+import {
+  commitFailure,
+  commitResponse,
+  commitSilence,
+  isAgentDue,
+  isReachable,
+  type TurnEnd,
+} from './commit';
 import type { Situation } from './decide/decision';
 import { dialogueSchema, type Dialogue } from './dialogue';
 import { readEndOfThread, readFreeSlots, readSetting, readUnanswered } from './reads';
@@ -20,20 +27,26 @@ import { resume } from './resume';
 const storedDialogueSchema = dialogueSchema.catch(() => dialogueSchema.parse({}));
 
 /** Does nothing unless the agent owes a turn, so it is safe to call twice or side by side. */
-export async function takeAgentTurn(server: Server, chat: ChatKey): Promise<void> {
-  const [snapshot, customer] = await readTogether(server, [
+export async function takeAgentTurn(server: Server, chat: ChatKey): Promise<TurnEnd> {
+  const end = await tryTurn(server, chat);
+  return end === 'outdated' ? takeAgentTurn(server, chat) : end;
+}
+
+async function tryTurn(server: Server, chat: ChatKey): Promise<TurnEnd> {
+  const [snapshot, storedCustomer] = await readTogether(server, [
     paths.conversation(chat),
     serverPaths.customer(chat),
   ]);
   const conversation = conversationFrom(snapshot);
-  if (!conversation || !isAgentDue(conversation)) return;
+  if (!conversation || !isAgentDue(conversation)) return 'dropped';
 
   try {
     const dialogue = storedDialogueSchema.parse(snapshot.get('dialogue'));
-    await answer(server, chat, conversation, parseDocument(customerSchema, customer), dialogue);
+    const customer = parseDocument(customerSchema, storedCustomer);
+    return await answer(server, chat, conversation, customer, dialogue);
   } catch (error) {
     logError('The agent failed a turn.', chat, error);
-    await commitFailure(server, conversation);
+    return commitFailure(server, conversation);
   }
 }
 
@@ -43,7 +56,7 @@ async function answer(
   conversation: Conversation,
   customer: Customer,
   stored: Dialogue,
-): Promise<void> {
+): Promise<TurnEnd> {
   const [setting, thread, { respond }] = await Promise.all([
     readSetting(server, conversation),
     readEndOfThread(server, conversation),
@@ -76,10 +89,9 @@ async function answer(
   };
 
   const response = await respond(heard, dialogue, situation, helpers);
-  if (
-    (await commitResponse(server, conversation, setting.location, response)) === 'slot_unavailable'
-  ) {
-    const otherTimes = await respond(heard, dialogue, { ...situation, isSlotLost: true }, helpers);
-    await commitResponse(server, conversation, setting.location, otherTimes);
-  }
+  const end = await commitResponse(server, conversation, setting.location, response);
+  if (end !== 'slot_unavailable') return end;
+
+  const otherTimes = await respond(heard, dialogue, { ...situation, isSlotLost: true }, helpers);
+  return commitResponse(server, conversation, setting.location, otherTimes);
 }

@@ -40,3 +40,8 @@ export async function anAgentChat({ server, company, settle }, script = {}) {
     },
   };
 }
+
+/** A model that is still thinking while something else happens, and then has nothing to say. */
+export const thinkingWhile = (meanwhile) => ({
+  model: { ask: () => meanwhile().then(() => null) },
+});

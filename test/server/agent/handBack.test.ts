@@ -1,5 +1,7 @@
+import { chatKeyOf } from '../../../domain/conversation';
+import { deliverPending } from '../../../functions/src/delivery/deliver';
 import { aTestServer } from '../../support/testServer';
-import { anAgentChat } from './agentChat';
+import { anAgentChat, thinkingWhile } from './agentChat';
 
 /** The agent handed over on `opening`, and Sara has taken the chat. */
 async function aChatWithSara(opening: string[], facts = {}) {
@@ -8,6 +10,8 @@ async function aChatWithSara(opening: string[], facts = {}) {
   await customer.writes(...opening);
   await customer.saraDoes('takeOver');
 
+  const deliver = () => deliverPending(test.server, chatKeyOf(customer.chat));
+
   /** Gives what the agent says next. */
   async function handBack() {
     const before = await customer.agentReplies();
@@ -15,7 +19,7 @@ async function aChatWithSara(opening: string[], facts = {}) {
     await customer.turn();
     return (await customer.agentReplies()).slice(before.length).map(({ body }) => body);
   }
-  return { ...customer, settle: test.settle, handBack };
+  return { ...customer, settle: test.settle, deliver, handBack };
 }
 
 it('says nothing when the colleague has answered', async () => {
@@ -33,6 +37,16 @@ it('says nothing while the colleague’s answer is still on its way', async () =
   await chat.saraReplies('In Al Quoz.');
 
   expect(await chat.handBack()).toEqual([]);
+});
+
+it('says nothing when the colleague’s answer is accepted while it thinks', async () => {
+  const chat = await aChatWithSara(['a person please']);
+  await chat.writes('I need a service');
+  await chat.saraDoes('handBack');
+
+  const end = await chat.turn(thinkingWhile(() => chat.saraReplies('Booked.').then(chat.deliver)));
+
+  expect(end).toBe('silent');
 });
 
 it('answers a question that the colleague left open', async () => {

@@ -5,15 +5,12 @@ import { readCustomer } from '../../../functions/src/conversations/customer';
 import { sweep } from '../../../functions/src/sweep/sweep';
 import { inDubai } from '../../support/builders';
 import { aTestServer } from '../../support/testServer';
-import { anAgentChat } from './agentChat';
+import { anAgentChat, thinkingWhile } from './agentChat';
 
 jest.mock('firebase-functions/logger');
 
 const OIL_CHANGE = 'oil change for my Patrol on Saturday at 4pm';
 const A_LEAD = 'I want to buy a Camry, budget 120k';
-
-/** A model that is still thinking while something else happens, and then has nothing to say. */
-const thinkingWhile = (meanwhile) => ({ model: { ask: () => meanwhile().then(() => null) } });
 
 describe('a turn', () => {
   it('answers three quick messages with one reply', async () => {

@@ -6,6 +6,7 @@ import { chatKeyOf, NO_CHANGE, type Change, type Conversation } from '../../../d
 import { handOver } from '../../../domain/ownership';
 import { paths } from '../../../domain/paths';
 import { readLocation } from '../company';
+import { marketingFields } from '../conversations/consent';
 import { saveCustomer } from '../conversations/customer';
 import { addMessage, conversationFrom, saveChange } from '../conversations/store';
 import { recordOutcome } from '../outcomes/record';
@@ -97,6 +98,9 @@ export function commitResponse(
     const newName = current.customerName ? null : dialogue.details.name;
     const named = newName ? { customerName: newName } : {};
     const conversation = { ...current, ...named };
+    const chat = chatKeyOf(conversation);
+    const choice = marketing && { choice: marketing, at: conversation.lastCustomerMessageAt };
+    const consent = choice && (await marketingFields(server, transaction, chat, choice));
 
     if (outcome) {
       const id = server.db.collection(paths.outcomes(conversation.tenantId)).doc().id;
@@ -108,12 +112,7 @@ export function commitResponse(
       });
       if (recorded === 'slot_unavailable') return recorded;
     }
-    if (marketing) {
-      saveCustomer(server, transaction, chatKeyOf(conversation), {
-        marketing,
-        marketingChangedAt: server.now(),
-      });
-    }
+    if (consent) saveCustomer(server, transaction, chat, consent);
     addMessage(server, transaction, conversation, { author: 'agent', ...reply });
 
     const { fields, event } = handover

@@ -149,6 +149,19 @@ describe('outcomes', () => {
     expect((await readCustomer(test.server, chatKeyOf(customer.chat))).marketing).toBe('opted_in');
   });
 
+  it('keeps an opt-out that came between a yes and its turn', async () => {
+    const test = await aTestServer({ tenant: { paidFeatures: { reactivation: true } } });
+    const customer = await anAgentChat(test);
+    await customer.writes(A_LEAD, 'yes');
+    await customer.arrives('yes');
+    const optOut = { marketing: 'opted_out', marketingChangedAt: test.clock.now() };
+    await test.company.changeCustomer(customer.chat, optOut);
+
+    await customer.turn();
+
+    expect((await readCustomer(test.server, chatKeyOf(customer.chat))).marketing).toBe('opted_out');
+  });
+
   it('takes up the old lead when a reactivated customer says yes', async () => {
     const test = await aTestServer();
     const customer = await anAgentChat(test);

@@ -18,7 +18,9 @@ export async function routeMessage(server: Server, chat: ChatKey, message: Messa
   if (message.deliveryState === 'pending') {
     await deliverPending(server, chat);
   } else if (message.author === 'customer' || message.event?.kind === 'handed_back') {
-    await takeAgentTurn(server, chat);
+    const end = await takeAgentTurn(server, chat);
+    // The reply's own trigger would send it too, but only after the wait for a trigger to fire.
+    if (end === 'replied') await deliverPending(server, chat);
   }
 }
 

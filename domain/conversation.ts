@@ -91,6 +91,9 @@ export const conversationSchema = z.object({
   overdue: z.boolean().default(false),
   /** It produced a lead that reactivation has not looked at yet. */
   awaitsReactivation: z.boolean().default(false),
+  /** How often that lead's template could not go out, and when it gets its next chance. */
+  failedReactivations: z.int().default(0),
+  reactivateAgainAt: orNull(instantSchema),
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 

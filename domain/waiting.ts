@@ -14,6 +14,7 @@ import {
   type Colleague,
   type OwnershipRefusal,
 } from './ownership';
+import { reactivationAfterFailure } from './reactivation';
 
 /** Enough to tell whether any reply of a run got through, without growing for ever. */
 const REMEMBERED_REPLIES = 20;
@@ -96,7 +97,8 @@ export function afterReplyFailed(conversation: Conversation, reply: Message): Ch
     waiting || reply.author === 'agent'
       ? handOver(conversation, 'undeliverable', 'normal')
       : NO_CHANGE;
-  return { fields: { ...unanswered, ...handover.fields }, event: handover.event };
+  const reactivation = reactivationAfterFailure(conversation, reply);
+  return { fields: { ...unanswered, ...reactivation, ...handover.fields }, event: handover.event };
 }
 
 function withoutAnswer(conversation: Conversation, messageId: string): Partial<Conversation> {

@@ -9,7 +9,7 @@ const LOST_THE_RACE: unknown[] = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT
 /** Null when the document has changed or gone since that version. */
 export async function updateIfUnchanged(
   { ref, updateTime }: Version,
-  fields: Record<string, Date | number | string | null>,
+  fields: Record<string, Date | boolean | number | string | null>,
 ): Promise<Version | null> {
   try {
     const { writeTime } = await ref.update(fields, { lastUpdateTime: updateTime });

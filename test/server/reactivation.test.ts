@@ -1,8 +1,10 @@
+import { DAY_MS } from '../../domain/durations';
 import { paths } from '../../domain/paths';
 import { reactivateQuietLeads } from '../../functions/src/reactivation/reactivate';
 import { inDubai } from '../support/builders';
 import { customerWrites } from '../support/customer';
 import { aTestServer } from '../support/testServer';
+import { META } from './whatsapp/channel';
 
 const MINUTES_A_DAY = 24 * 60;
 const LEAD = {
@@ -57,6 +59,33 @@ it.each([
   const { templatesSent } = await aQuietLead(fact);
 
   expect(await templatesSent()).toEqual([]);
+});
+
+describe('a template that WhatsApp refuses', () => {
+  /** Sweeps once a day. The showroom is shut on the second day, a Friday. */
+  async function deliveriesOver(days: number, ...codes: number[]) {
+    const { server, company, chat, whatsapp, clock, settle } = await aQuietLead();
+    whatsapp.faults.sends.push(...codes.map((code) => ({ kind: 'refuse', code })));
+    for (let day = 0; day < days; day += 1) {
+      await reactivateQuietLeads(server);
+      await settle();
+      clock.advance(DAY_MS);
+    }
+    const templates = (await company.readThread(chat)).filter(({ template }) => template);
+    return templates.map(({ deliveryState }) => deliveryState);
+  }
+
+  it('goes out on a later day, once', async () => {
+    expect(await deliveriesOver(7, META.badToken)).toEqual(['failed', 'sent']);
+  });
+
+  it('is given up at the sixth refusal', async () => {
+    expect(await deliveriesOver(80, ...Array(7).fill(META.badToken))).toHaveLength(6);
+  });
+
+  it('is not tried again for a customer who cannot be reached', async () => {
+    expect(await deliveriesOver(7, META.unreachable)).toEqual(['failed']);
+  });
 });
 
 it('waits for opening hours', async () => {

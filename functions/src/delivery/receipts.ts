@@ -26,7 +26,7 @@ export function applyReceipt(server: Server, key: MessageKey, receipt: Receipt):
     const channelFields = isNewlyAccepted
       ? await accept(server, transaction, key, reply, receipt)
       : {};
-    if (isNewlyFailed) await resumeWait(server, transaction, key, reply);
+    if (isNewlyFailed) await resumeWait(server, transaction, key, { ...reply, ...progress });
     transaction.update(snapshot.ref, { ...progress, ...channelFields });
   });
 }

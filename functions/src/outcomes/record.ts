@@ -46,7 +46,8 @@ export async function recordOutcome(
     createdAt: server.now(),
   });
   if (details.type === 'lead' && conversation.channel === 'whatsapp') {
-    saveChange(server, transaction, conversation, { fields: { awaitsReactivation: true } });
+    const fields = { awaitsReactivation: true, failedReactivations: 0, reactivateAgainAt: null };
+    saveChange(server, transaction, conversation, { fields });
   }
   return 'recorded';
 }

@@ -14,6 +14,7 @@ import { addMessage, readConversation, saveChange } from '../conversations/store
 import { templateContent } from '../conversations/templateContent';
 import { runAll } from '../runAll';
 import type { Server } from '../server';
+import { updateIfUnchanged } from '../updateIfUnchanged';
 import { leadValues } from './leadValues';
 
 /** For each location and language, so that answers reach the team at a pace it can follow. */
@@ -30,6 +31,7 @@ export async function reactivateQuietLeads(server: Server): Promise<void> {
 async function reactivateFor(server: Server, tenant: Tenant): Promise<void> {
   const { id: tenantId, reactivation } = tenant;
   if (!reactivation) return;
+  await requeueFailedLeads(server, tenantId);
   const quietLeads = quietLeadsOf(server, tenantId, reactivation.quietDays);
   if ((await quietLeads.limit(1).get()).empty) return;
 
@@ -61,6 +63,16 @@ async function reactivateFor(server: Server, tenant: Tenant): Promise<void> {
   }
 }
 
+async function requeueFailedLeads(server: Server, tenantId: string): Promise<void> {
+  const { docs } = await server.db
+    .collection(paths.conversations(tenantId))
+    .where('reactivateAgainAt', '<=', server.now())
+    .limit(LEADS_A_RUN)
+    .get();
+  const requeued = { awaitsReactivation: true, reactivateAgainAt: null };
+  await runAll(docs.map((doc) => updateIfUnchanged(doc, requeued)));
+}
+
 function quietLeadsOf(server: Server, tenantId: string, quietDays: number): Query {
   return server.db
     .collection(paths.conversations(tenantId))
@@ -69,7 +81,7 @@ function quietLeadsOf(server: Server, tenantId: string, quietDays: number): Quer
     .where('lastCustomerMessageAt', '<=', addMs(server.now(), -quietDays * DAY_MS));
 }
 
-/** Each lead is looked at once. It gets the template only if nothing speaks against that. */
+/** A lead gets the template only if nothing speaks against that. */
 async function writeTo(server: Server, chat: ChatKey, template: Template): Promise<void> {
   const values = await valuesFor(server, chat, template);
   await server.db.runTransaction(async (transaction) => {

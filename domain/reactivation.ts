@@ -1,0 +1,31 @@
+// A quiet lead gets one template. If that cannot go out for now, the lead gets another chance.
+import type { Conversation } from './conversation';
+import { addMs, DAY_MS } from './durations';
+import type { Failure, Message } from './message';
+
+/** The pause after each failure. They leave a month to renew a token or a template. */
+const RETRY_AFTER_DAYS = [1, 2, 4, 8, 16];
+
+/** With each of these the customer has seen nothing, and the cause can pass. */
+const PASSING_FAILURES: (Failure | null)[] = [
+  'channel_down',
+  'whatsapp_busy',
+  'template_refused',
+  'marketing_limit',
+];
+
+/** What a failed message means for reactivation. The agent sends no other template than that one. */
+export function reactivationAfterFailure(
+  conversation: Conversation,
+  failed: Message,
+): Partial<Conversation> {
+  const isReactivation = failed.author === 'agent' && failed.template !== null;
+  if (!isReactivation || !PASSING_FAILURES.includes(failed.failure)) return {};
+
+  const pauseDays = RETRY_AFTER_DAYS[conversation.failedReactivations];
+  return {
+    source: conversation.channel,
+    failedReactivations: conversation.failedReactivations + 1,
+    reactivateAgainAt: pauseDays === undefined ? null : addMs(failed.sentAt, pauseDays * DAY_MS),
+  };
+}

@@ -16,8 +16,11 @@ import { updateIfUnchanged } from '../updateIfUnchanged';
 import { asWhatsAppError, failureOf, WhatsAppError } from './errors';
 import { noteFault, readNumberAt } from './numbers';
 
-/** The pause after each try, and then it has failed. The long ones leave time to renew a token. */
-const PAUSE_MINUTES = [1, 2, 5, 15, 60, 240, 1];
+/** Six days of tries, four hours apart, leave time to renew a token. */
+const LONG_PAUSES = Array<number>(36).fill(240);
+
+/** The pause after each try, and then it has failed. */
+const PAUSE_MINUTES = [1, 2, 5, 15, 60, ...LONG_PAUSES, 1];
 
 /** A sweep copies these one after another, so that one file at a time is in memory. */
 const COPIES_A_RUN = 20;

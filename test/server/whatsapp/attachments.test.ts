@@ -122,11 +122,23 @@ it('copies the file at a later sweep after an outage', async () => {
   expect(await attachment()).toMatchObject({ state: 'ready' });
 });
 
+it('copies the file once a token that expired three days ago is renewed', async () => {
+  const { server, whatsapp, clock, attachment } = await afterNadiaSends({ kind: 'image' });
+  whatsapp.faults.media.push(...Array(18).fill(META.badToken));
+
+  for (let sweeps = 0; sweeps < 19; sweeps++) {
+    clock.advance(4 * HOUR_MS);
+    await resumeCopies(server);
+  }
+
+  expect(await attachment()).toMatchObject({ state: 'ready' });
+});
+
 it('leaves a note when the outage does not end', async () => {
   const { server, whatsapp, clock, attachment } = await afterNadiaSends({ kind: 'image' });
-  whatsapp.faults.media.push(...Array(10).fill(META.outage));
+  whatsapp.faults.media.push(...Array(50).fill(META.outage));
 
-  for (let sweeps = 0; sweeps < 10; sweeps++) {
+  for (let sweeps = 0; sweeps < 50; sweeps++) {
     clock.advance(4 * HOUR_MS);
     await resumeCopies(server);
   }

@@ -25,6 +25,12 @@ describe('to Android', () => {
     });
   });
 
+  it('tries once more after an internal error', async () => {
+    const send = jest.fn().mockRejectedValueOnce({ code: 'messaging/internal-error' });
+
+    expect(await createPushSender({ send }, null).send(PHONE, PUSH)).toBe('sent');
+  });
+
   it('reports a dead token', async () => {
     const send = jest
       .fn()

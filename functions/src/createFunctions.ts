@@ -1,6 +1,6 @@
 // Every Cloud Function, each a thin shell over a named handler.
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { onCall, onRequest } from 'firebase-functions/https';
+import { onRequest } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { z } from 'zod';
@@ -17,6 +17,7 @@ import { parseInput, requireCaller } from './access';
 import { actOnConversation } from './actions/act';
 import { administer } from './admin/administer';
 import { suggestReply } from './agent/suggest';
+import { callable } from './callable';
 import { searchConversations } from './conversations/search';
 import { followMessage, routeMessage } from './messageTriggers';
 import type { Server } from './server';
@@ -48,7 +49,7 @@ export function createFunctions(makeServer: () => Server): Record<string, unknow
     schema: Schema,
     handle: (server: Server, caller: User, input: z.output<Schema>) => Promise<unknown>,
   ): unknown {
-    return onCall(async ({ auth, data }) =>
+    return callable(async ({ auth, data }) =>
       handle(server(), await requireCaller(server(), auth?.token), parseInput(schema, data)),
     );
   }
@@ -64,15 +65,17 @@ export function createFunctions(makeServer: () => Server): Record<string, unknow
   }
 
   return {
-    requestCode: onCall(({ data, rawRequest }) =>
+    requestCode: callable(({ data, rawRequest }) =>
       requestCode(server(), parseInput(requestCodeSchema, data), callerAddress(rawRequest)),
     ),
-    verifyCode: onCall(({ data }) => verifyCode(server(), parseInput(verifyCodeSchema, data))),
+    verifyCode: callable(({ data }) => verifyCode(server(), parseInput(verifyCodeSchema, data))),
     actOnConversation: staffCall(actionSchema, actOnConversation),
     suggestReply: staffCall(suggestReplySchema, suggestReply),
     searchConversations: staffCall(searchSchema, searchConversations),
-    administer: onCall(WORKS_IN_BULK, async ({ auth, data }) =>
-      administer(server(), await requireCaller(server(), auth?.token), data),
+    administer: callable(
+      async ({ auth, data }) =>
+        administer(server(), await requireCaller(server(), auth?.token), data),
+      WORKS_IN_BULK,
     ),
 
     whatsappWebhook: onRequest((request, response) => answerWebhook(server(), request, response)),

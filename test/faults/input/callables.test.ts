@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MAX_NESTING } from '../../../functions/src/callable';
 import { A_LEAD } from '../../support/administrator';
 import { everyRequestAbout } from '../../support/adminRequests';
 import { inDubai } from '../../support/builders';
@@ -121,4 +122,37 @@ it('a time that Firestore cannot hold is taken cleanly', async () => {
   });
 
   expect(complaints).toEqual([]);
+});
+
+describe('input that Firebase itself could not decode', () => {
+  const nested = (depth: number) => `${'['.repeat(depth)}${']'.repeat(depth)}`;
+
+  /** The answer to a sound request with one more field, given as JSON text. */
+  async function answerWith(extra: string) {
+    let answer;
+    await complaintsAbout(async ({ url }) => {
+      const body = `{"data": {"email": "nobody@dune.example", "extra": ${extra}}}`;
+      const headers = { 'content-type': 'application/json' };
+      answer = await (await fetch(`${url}/requestCode`, { method: 'POST', headers, body })).json();
+    });
+    return answer;
+  }
+
+  const refusalFor = (cause: string) => ({
+    error: { status: 'INVALID_ARGUMENT', message: expect.stringContaining(cause) },
+  });
+
+  it('is refused for a typed value', async () => {
+    expect(await answerWith('{"@type": "other"}')).toEqual(refusalFor('@type'));
+  });
+
+  it('is taken at the limit of nesting', async () => {
+    expect(await answerWith(nested(MAX_NESTING - 1))).toEqual({
+      result: { status: 'unknown_email' },
+    });
+  });
+
+  it.each([MAX_NESTING, 100_000])('is refused with %i levels inside it', async (depth) => {
+    expect(await answerWith(nested(depth))).toEqual(refusalFor('nested'));
+  });
 });

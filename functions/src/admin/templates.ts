@@ -5,10 +5,9 @@ import { templateSchema, type Template } from '../../../domain/template';
 import { keyedHash } from '../hashing';
 import type { Server } from '../server';
 import { asWhatsAppError } from '../whatsapp/errors';
-import { noteFault, type WhatsAppNumber } from '../whatsapp/numbers';
+import { noteFault, readNumbersOf, type WhatsAppNumber } from '../whatsapp/numbers';
 import type { ListedTemplate } from '../whatsapp/templates';
 import { readAll } from './documents';
-import { readLocationsWithNumbers } from './locations';
 
 /** As many as Meta allows a business account. */
 const MAX_TEMPLATES = 6000;
@@ -27,20 +26,42 @@ export function readTemplates({ db }: Server, tenantId: string): Promise<Templat
 }
 
 export async function syncTemplates(server: Server, tenantId: string): Promise<ChangeResult> {
-  const [locations, stored] = await Promise.all([
-    readLocationsWithNumbers(server, tenantId),
+  const [numbers, stored] = await Promise.all([
+    readNumbersOf(server, tenantId),
     readTemplates(server, tenantId),
   ]);
-  const numbers = locations.flatMap(({ number }) => number ?? []);
   const holdings = await Promise.all(numbers.map((number) => holdingOf(server, number, stored)));
-  const templates = merge(server, holdings);
+  await replaceTemplates(server, tenantId, stored, holdings);
+  return holdings.every(({ isFresh }) => isFresh) ? DONE : { status: 'templates_unread' };
+}
 
+/** For a location whose number has changed, or with null has gone. The others keep what they have. */
+export async function syncTemplatesAt(
+  server: Server,
+  { tenantId, locationId }: { tenantId: string; locationId: string },
+  number: WhatsAppNumber | null,
+): Promise<void> {
+  const stored = await readTemplates(server, tenantId);
+  const otherIds = new Set(stored.flatMap(({ locationIds }) => locationIds));
+  otherIds.delete(locationId);
+
+  const holdings = [...otherIds].map((id) => storedHoldingOf(id, stored));
+  if (number) holdings.push(await holdingOf(server, number, stored));
+  await replaceTemplates(server, tenantId, stored, holdings);
+}
+
+async function replaceTemplates(
+  server: Server,
+  tenantId: string,
+  stored: Template[],
+  holdings: Holding[],
+): Promise<void> {
+  const templates = merge(server, holdings);
   const collection = server.db.collection(paths.templates(tenantId));
   const batch = server.db.batch();
   for (const { id } of stored) if (!templates.has(id)) batch.delete(collection.doc(id));
   for (const [id, template] of templates) batch.set(collection.doc(id), template);
   await batch.commit();
-  return holdings.every(({ isFresh }) => isFresh) ? DONE : { status: 'templates_unread' };
 }
 
 /** A location whose account does not answer keeps the templates that it had. */
@@ -54,9 +75,13 @@ async function holdingOf(
     return { locationId, templates: await server.whatsapp.listTemplates(number), isFresh: true };
   } catch (error) {
     await noteFault(server, number, asWhatsAppError(error).fault);
-    const templates = stored.filter(({ locationIds }) => locationIds.includes(locationId));
-    return { locationId, templates, isFresh: false };
+    return storedHoldingOf(locationId, stored);
   }
+}
+
+function storedHoldingOf(locationId: string, stored: Template[]): Holding {
+  const templates = stored.filter(({ locationIds }) => locationIds.includes(locationId));
+  return { locationId, templates, isFresh: false };
 }
 
 /** Two accounts may use one name for different texts, so only identical templates are merged. */
@@ -65,7 +90,7 @@ function merge(server: Server, holdings: Holding[]): Map<string, Omit<Template, 
   for (const { locationId, templates } of holdings) {
     for (const { name, language, languageCode, category, status, body } of templates) {
       const id = keyedHash(server, 'template', name, languageCode, category, status, body);
-      const locationIds = [...(byId.get(id)?.locationIds ?? []), locationId];
+      const locationIds = [...(byId.get(id)?.locationIds ?? []), locationId].sort();
       byId.set(id, { name, language, languageCode, category, status, body, locationIds });
     }
   }

@@ -7,7 +7,7 @@ import { serverPaths } from '../serverPaths';
 import { asWhatsAppError, failureOf, problemOf } from '../whatsapp/errors';
 import type { WhatsAppNumber } from '../whatsapp/numbers';
 import { requireLocation } from './locations';
-import { syncTemplates } from './templates';
+import { syncTemplatesAt } from './templates';
 
 export async function connectWhatsApp(
   server: Server,
@@ -18,7 +18,7 @@ export async function connectWhatsApp(
   const number = { id, tenantId, locationId, ...access, problem: null };
   const refusal = (await tryToken(server, number)) ?? (await claim(server, number));
   if (refusal) return { status: refusal };
-  await syncTemplates(server, tenantId);
+  await syncTemplatesAt(server, { tenantId, locationId }, number);
   return DONE;
 }
 
@@ -34,7 +34,7 @@ export async function disconnectWhatsApp(
     transaction.delete(db.doc(serverPaths.whatsappNumber(phoneNumberId)));
     transaction.update(db.doc(paths.location(tenantId, locationId)), { phoneNumberId: null });
   });
-  await syncTemplates(server, tenantId);
+  await syncTemplatesAt(server, { tenantId, locationId }, null);
   return DONE;
 }
 

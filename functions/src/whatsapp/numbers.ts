@@ -1,4 +1,5 @@
 // A business number: whose it is, its token, and what is wrong with it, if anything.
+import type { Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { channelProblemSchema } from '../../../domain/admin/channelProblem';
@@ -24,14 +25,21 @@ export async function readNumber(server: Server, id: string): Promise<WhatsAppNu
   return snapshot.exists ? parseDocument(whatsappNumberSchema, snapshot) : null;
 }
 
+function numbersOf(server: Server, tenantId: string): Query {
+  return server.db.collection('whatsappNumbers').where('tenantId', '==', tenantId);
+}
+
+export async function readNumbersOf(server: Server, tenantId: string): Promise<WhatsAppNumber[]> {
+  const { docs } = await numbersOf(server, tenantId).get();
+  return docs.map((doc) => parseDocument(whatsappNumberSchema, doc));
+}
+
 /** The number from which a location writes, or null while it has none. */
 export async function readNumberAt(
   server: Server,
   at: { tenantId: string; locationId: string },
 ): Promise<WhatsAppNumber | null> {
-  const { docs } = await server.db
-    .collection('whatsappNumbers')
-    .where('tenantId', '==', at.tenantId)
+  const { docs } = await numbersOf(server, at.tenantId)
     .where('locationId', '==', at.locationId)
     .limit(1)
     .get();

@@ -91,6 +91,16 @@ it("deletes a disconnected number's token and templates", async () => {
   );
 });
 
+it('leaves the other locations their templates when a number is disconnected', async () => {
+  const { ask, readSetUp } = await anAdministrator();
+
+  await ask({ action: 'disconnectWhatsApp', locationId: 'dubai' });
+
+  expect((await readSetUp()).templates).toMatchObject(
+    DEMO_TEMPLATES.map(() => ({ locationIds: ['riyadh'] })),
+  );
+});
+
 describe('a token that has expired', () => {
   async function afterExpiry() {
     const administrator = await anAdministrator();

@@ -33,7 +33,7 @@ export function ReplyInput({ conversation, whyLocked, onMenu }: Props): ReactEle
   const language = useReplyLanguage(conversation);
   const editor = useDraftEditor(conversation.id);
   const lengthProblem = useLengthProblem(text);
-  const queue = useQueue(conversation.id);
+  const queue = useQueue(conversation.id, conversation.arrivals);
   const outreach = useOutreach(conversation.id);
   const isLocked = whyLocked !== null;
   const shownLanguage = isLocked && !text ? appLanguage : language;

@@ -7,18 +7,16 @@ import { newId } from '../api/newId';
 import { reportProblem } from '../reportProblem';
 import type { Content } from '../stores/outboxStore';
 import { showToast } from '../stores/toastStore';
-import { useConversation } from './useConversation';
 import { useOutbox } from './useOutbox';
 import { useSession } from './useSession';
 
 /** Resolves to whether it is saved on the phone. Only then may the caller let go of it. */
 type Queue = (content: Content, language: Language) => Promise<boolean>;
 
-export function useQueue(conversationId: string): Queue {
+export function useQueue(conversationId: string, seenArrivals: number | null): Queue {
   const { t } = useTranslation();
   const { backend } = useSession();
   const { outbox } = useOutbox();
-  const seenArrivals = useConversation(conversationId).data?.arrivals ?? null;
   const isSaving = useRef(false);
 
   return async (content, language) => {

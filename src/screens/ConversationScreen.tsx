@@ -25,8 +25,8 @@ import { ThreadView } from '../views/ThreadView';
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const { t } = useTranslation();
   const { conversationId } = route.params;
-  // Firestore sends the first new listener alone, and the rest a round trip later. The tapped row
-  // has given us the conversation, so the messages go first.
+  // Without HTTP/2, Firestore sends the first new listener alone and the rest a round trip later.
+  // The tapped row has given us the conversation, so the messages go first.
   const thread = useThread(conversationId);
   const conversation = useConversation(conversationId);
   useMarkRead(thread.rows && conversation.data);

@@ -9,6 +9,7 @@ import { CropArea } from '../components/CropArea';
 import { Pill } from '../components/Pill';
 import { Screen } from '../components/Screen';
 import { TopBar } from '../components/TopBar';
+import { useConversation } from '../hooks/useConversation';
 import { useQueue } from '../hooks/useQueue';
 import type { ScreenProps } from '../navigation/routes';
 import { cropToShape, WHOLE_PICTURE } from '../photos/crop';
@@ -22,7 +23,8 @@ export function CropPhotoScreen({ route, navigation }: ScreenProps<'CropPhoto'>)
   const { conversationId, language, picture } = route.params;
   const { t } = useTranslation();
   const { photos } = useServices();
-  const queue = useQueue(conversationId);
+  const conversation = useConversation(conversationId).data;
+  const queue = useQueue(conversationId, conversation?.arrivals ?? null);
   const [crop, setCrop] = useState(WHOLE_PICTURE);
   const [shapeName, setShapeName] = useState<string | null>('whole');
 

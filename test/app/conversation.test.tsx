@@ -175,3 +175,16 @@ describe('the sheet of actions', () => {
     expect(await screen.findByText('Sara Khalil called the customer')).toBeOnTheScreen();
   });
 });
+
+it.each([
+  ['waits for a person', { holder: null }],
+  ['is held', { holder: 'sara' }],
+  ['has closed', CLOSED_WITH_REPLY_OWED],
+])('asks for the messages in its first round trip, in a chat that %s', async (_state, facts) => {
+  const send = jest.spyOn(XMLHttpRequest.prototype, 'send');
+
+  const { chat } = await anOpenChat(facts);
+
+  const requests = send.mock.calls.map(([body]) => decodeURIComponent(String(body)));
+  expect(requests.find((body) => body.includes(chat.id))).toContain('"collectionId":"messages"');
+});

@@ -1,19 +1,9 @@
 // jest-expo's environment, with a real network for Firebase to reach the emulators over.
 const { getIOSPreset } = require('jest-expo/config');
-const { Agent } = require('node:http');
-const NodeRequest = require('xhr2');
+
+const XMLHttpRequest = require('./streamingRequest');
 
 const { TestEnvironment } = require(getIOSPreset().testEnvironment);
-
-// The emulator closes idle connections, and reusing one fails with ECONNRESET.
-NodeRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
-
-class XMLHttpRequest extends NodeRequest {
-  // Firestore sends each GET with an empty body, and xhr2 would warn of every one.
-  send(body) {
-    super.send(body || undefined);
-  }
-}
 
 module.exports = class PhoneEnvironment extends TestEnvironment {
   timers = [];

@@ -1,7 +1,8 @@
 // Suggest: a draft that is fetched ahead of the tap, and again whenever the thread moves on.
-import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import type { Suggestion } from '../../domain/actions';
 import type { Conversation } from '../../domain/conversation';
 import { suggestReply } from '../api/suggestions';
 import { reportProblem } from '../reportProblem';
@@ -10,24 +11,34 @@ import { useDraftEditor, useReplyLanguage } from './useDraft';
 import { useOnline } from './useOnline';
 import { useSession } from './useSession';
 
+type SuggestionQuery = UseQueryOptions<Suggestion>;
+
+/** While `isWanted`, keeps a draft at hand for the thread as it stands. */
+export function useSuggestionAhead(conversation: Conversation, isWanted: boolean): SuggestionQuery {
+  const { backend } = useSession();
+  const isOnline = useOnline();
+  const language = useReplyLanguage(conversation);
+  const { id: conversationId, arrivals, preview } = conversation;
+
+  const query: SuggestionQuery = {
+    queryKey: ['suggestion', conversationId, language, arrivals, preview],
+    queryFn: () => suggestReply(backend, { conversationId, language }),
+    staleTime: Infinity,
+  };
+  useQuery({ ...query, enabled: isWanted && isOnline, notifyOnChangeProps: [] });
+  return query;
+}
+
 export function useSuggest(conversation: Conversation): {
   suggest: () => void;
   isWaiting: boolean;
 } {
   const { t } = useTranslation();
-  const { backend } = useSession();
   const queryClient = useQueryClient();
   const isOnline = useOnline();
-  const { id: conversationId, arrivals, preview } = conversation;
   const language = useReplyLanguage(conversation);
-  const editor = useDraftEditor(conversationId);
-
-  const query = queryOptions({
-    queryKey: ['suggestion', conversationId, language, arrivals, preview],
-    queryFn: () => suggestReply(backend, { conversationId, language }),
-    staleTime: Infinity,
-  });
-  useQuery({ ...query, enabled: isOnline });
+  const editor = useDraftEditor(conversation.id);
+  const query = useSuggestionAhead(conversation, true);
 
   const { mutate, isPending } = useMutation({
     async mutationFn() {

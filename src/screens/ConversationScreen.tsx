@@ -15,6 +15,7 @@ import { Screen } from '../components/Screen';
 import { TakeOverBar } from '../components/TakeOverBar';
 import { UnreadableNote } from '../components/UnreadableNote';
 import { useConversation } from '../hooks/useConversation';
+import { useSuggestionAhead } from '../hooks/useSuggest';
 import { useTakeOver } from '../hooks/useTakeOver';
 import { useThread, type Thread } from '../hooks/useThread';
 import { useMarkRead } from '../hooks/useUnread';
@@ -55,6 +56,7 @@ function OpenConversation({
 }): ReactElement {
   const { t } = useTranslation();
   const { conversation, start: takeOver, isPending: isTakingOver } = useTakeOver(stored);
+  useSuggestionAhead(conversation, isTakingOver);
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>

@@ -65,6 +65,17 @@ it('fetches the draft at Take over, so the first tap needs no request', async ()
   expect(await screen.findByDisplayValue('How can I help?')).toBeOnTheScreen();
 });
 
+it('asks for the draft without waiting for Take over to be granted', async () => {
+  await anOpenChat({ holder: null });
+  globalThis.fetch = jest.fn(() => new Promise(() => {}));
+
+  await tap('Take over');
+
+  await waitFor(() =>
+    expect(fetch).toHaveBeenCalledWith(expect.stringMatching(/suggestReply$/), expect.anything()),
+  );
+});
+
 it('drafts anew once the customer has written again', async () => {
   const server = holdSuggestions();
   const { chat } = await anOpenChat();

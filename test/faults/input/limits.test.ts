@@ -3,7 +3,7 @@ import { messageWebhook, postWebhook } from '../../../dev/standIns/whatsapp/webh
 import { MINUTE_MS, SECOND_MS } from '../../../domain/durations';
 import { paths } from '../../../domain/paths';
 import { diaryDateFor } from '../../../functions/src/agent/decide/askNext';
-import { readArrivals } from '../../../functions/src/agent/reads';
+import { readUnanswered } from '../../../functions/src/agent/reads';
 import { searchConversations } from '../../../functions/src/conversations/search';
 import { requestCode, verifyCode } from '../../../functions/src/signIn/codes';
 import { anAdministrator, aNewLocation } from '../../support/administrator';
@@ -90,7 +90,9 @@ it.each([
   const { server, company } = await aTestServer();
   const chat = await company.addChat({ steps: Array(length).fill({ customer: 'Hello?' }) });
 
-  expect((await readArrivals(server, { ...chat, handledArrivals: 0 }, []))[0].arrival).toBe(first);
+  const { unanswered } = await readUnanswered(server, { ...chat, handledArrivals: 0 }, []);
+
+  expect(unanswered[0].arrival).toBe(first);
 });
 
 it.each([

@@ -1,5 +1,5 @@
 // One try at sending one reply. WhatsApp cannot recognise a repeat, so a reply is claimed before
-// it is sent, and is tried again only when we know that it did not go out.
+// it is sent, and is tried again only when WhatsApp has refused it or was never reached.
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { chatKeyOf, type Conversation } from '../../../domain/conversation';

@@ -39,21 +39,25 @@ function stageOf({ deliveryState, failure, readAt }: Progress): number {
   return STAGES.indexOf(failure === 'maybe_sent' ? failure : deliveryState);
 }
 
-function isOutdated(reply: Reply, { status, attempt = reply.attempt }: Receipt): boolean {
-  if (status === 'failed') return attempt < reply.attempt;
-  // A try that WhatsApp answered with an error may have gone out, and then no other must follow.
-  if (status === 'sent') return attempt < reply.attempt - reply.backoffs;
-  return false;
-}
+const MAYBE_SENT: Progress = { deliveryState: 'failed', failure: 'maybe_sent', readAt: null };
 
-/** Null when the receipt tells nothing new. */
-export function progressAfter(reply: Reply, receipt: Receipt): Progress | null {
-  if (isOutdated(reply, receipt)) return null;
-
-  const progress: Progress = {
+function progressToldBy(reply: Reply, receipt: Receipt): Progress | null {
+  const { attempt = reply.attempt } = receipt;
+  if (attempt < reply.attempt && receipt.status === 'failed') return null;
+  if (attempt < reply.attempt && receipt.status === 'sent') {
+    // WhatsApp answered that try with an error and took it all the same, so no other may follow.
+    const isSinceAuthorSent = attempt >= reply.attempt - reply.backoffs;
+    return isSinceAuthorSent ? MAYBE_SENT : null;
+  }
+  return {
     deliveryState: receipt.status === 'read' ? 'delivered' : receipt.status,
     failure: receipt.status === 'failed' ? receipt.failure : null,
     readAt: receipt.status === 'read' ? receipt.at : null,
   };
-  return stageOf(progress) > stageOf(reply) ? progress : null;
+}
+
+/** Null when the receipt tells nothing new. */
+export function progressAfter(reply: Reply, receipt: Receipt): Progress | null {
+  const progress = progressToldBy(reply, receipt);
+  return progress && stageOf(progress) > stageOf(reply) ? progress : null;
 }

@@ -59,7 +59,7 @@ describe('an error that WhatsApp does not explain', () => {
     expect(await channel.replies()).toMatchObject([{ failure: 'whatsapp_busy' }]);
   });
 
-  it('brings no second send once a receipt says that the first went out', async () => {
+  async function afterItWentOutAllTheSame() {
     const channel = await aChannelWithQuestion();
     const { send } = channel.server.whatsapp;
     jest.spyOn(channel.server.whatsapp, 'send').mockImplementationOnce(async (...request) => {
@@ -68,10 +68,23 @@ describe('an error that WhatsApp does not explain', () => {
     });
     await channel.reply();
     await channel.receipt('sent');
+    return channel;
+  }
+
+  it('brings no second send once a receipt says that the first went out', async () => {
+    const channel = await afterItWentOutAllTheSame();
 
     await sweepAfter(channel, 1);
 
     expect(channel.onHerPhone()).toHaveLength(1);
+  });
+
+  it('leaves the customer waiting if that first send then fails', async () => {
+    const { receipt, chat } = await afterItWentOutAllTheSame();
+
+    await receipt('failed', { errorCode: META.unreachable });
+
+    expect(await chat()).toMatchObject({ waitingSince: expect.any(Date) });
   });
 });
 

@@ -14,13 +14,24 @@ const PASSING_FAILURES: (Failure | null)[] = [
   'marketing_limit',
 ];
 
-/** What a failed message means for reactivation. The agent sends no other template than that one. */
+/** The agent sends no other template. */
+function isReactivation({ author, template }: Message): boolean {
+  return author === 'agent' && template !== null;
+}
+
+/** A template that had failed can still turn out to have arrived, and must not go out again. */
+export function reactivationAfterAcceptance(accepted: Message): Partial<Conversation> {
+  const hadFailed = isReactivation(accepted) && accepted.failure !== null;
+  return hadFailed
+    ? { source: 'reactivation', awaitsReactivation: false, reactivateAgainAt: null }
+    : {};
+}
+
 export function reactivationAfterFailure(
   conversation: Conversation,
   failed: Message,
 ): Partial<Conversation> {
-  const isReactivation = failed.author === 'agent' && failed.template !== null;
-  if (!isReactivation || !PASSING_FAILURES.includes(failed.failure)) return {};
+  if (!isReactivation(failed) || !PASSING_FAILURES.includes(failed.failure)) return {};
 
   const pauseDays = RETRY_AFTER_DAYS[conversation.failedReactivations];
   return {

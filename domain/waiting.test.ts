@@ -105,6 +105,15 @@ describe('a reply', () => {
   });
 });
 
+it('gives a lead no second template when the one that failed turns out to have arrived', () => {
+  const template = { name: 'still_interested', languageCode: 'en', values: {} };
+  const offer = aReply({ author: 'agent', isNotice: true, template, failure: 'whatsapp_busy' });
+  const afterFailure = failed(aConversation({ state: 'closed' }), offer);
+
+  expect(afterFailure.reactivateAgainAt).not.toBeNull();
+  expect(sent(afterFailure, offer).reactivateAgainAt).toBeNull();
+});
+
 describe('overdue', () => {
   const askedOnThursdayNight = { ...waiting, waitingSince: inDubai('2027-01-07 23:00') };
 

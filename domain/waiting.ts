@@ -14,7 +14,7 @@ import {
   type Colleague,
   type OwnershipRefusal,
 } from './ownership';
-import { reactivationAfterFailure } from './reactivation';
+import { reactivationAfterAcceptance, reactivationAfterFailure } from './reactivation';
 
 /** Enough to tell whether any reply of a run got through, without growing for ever. */
 const REMEMBERED_REPLIES = 20;
@@ -61,7 +61,7 @@ export function afterReplySent(
   unseen: Message | null,
 ): Change {
   // After a notice the inbox still shows what the customer asked.
-  if (reply.isNotice) return NO_CHANGE;
+  if (reply.isNotice) return { fields: reactivationAfterAcceptance(reply) };
 
   // A reply that is accepted after later messages have been answered changes nothing.
   const { waitingSince } = conversation;

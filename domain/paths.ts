@@ -36,8 +36,8 @@ export const paths = {
     `${paths.conversations(key.tenantId)}/${key.conversationId}`,
   messages: (key: ChatKey): string => `${paths.conversation(key)}/messages`,
   message: (key: MessageKey): string => `${paths.messages(key)}/${key.messageId}`,
-  seenAtReply: (key: MessageKey): string =>
-    `${paths.conversation(key)}/seenAtReply/${key.messageId}`,
+  seenAtReplies: (key: ChatKey): string => `${paths.conversation(key)}/seenAtReply`,
+  seenAtReply: (key: MessageKey): string => `${paths.seenAtReplies(key)}/${key.messageId}`,
   notes: (key: ChatKey): string => `${paths.conversation(key)}/notes`,
   suggestions: (key: ChatKey): string => `${paths.conversation(key)}/suggestions`,
 

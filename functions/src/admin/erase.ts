@@ -45,6 +45,7 @@ function eraseIfEmpty(server: Server, chat: ChatKey): Promise<boolean> {
   const { db } = server;
   const contents = [
     db.collection(paths.messages(chat)),
+    db.collection(paths.seenAtReplies(chat)),
     db.collection(paths.notes(chat)),
     db.collection(paths.suggestions(chat)),
     outcomesOf(server, chat),

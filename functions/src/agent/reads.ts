@@ -53,19 +53,17 @@ export async function readUnanswered(
   endOfThread: Message[],
 ): Promise<{ unanswered: Message[]; owesReply: boolean }> {
   const unhandled = await readUnhandled(server, conversation, endOfThread);
+  const isWaiting = conversation.waitingSince !== null;
   // A colleague's reply ends the wait only once it is accepted, which may be after this turn.
   const onItsWay = endOfThread.findLast(
     ({ author, deliveryState }) => author === 'staff' && deliveryState === 'pending',
   );
-  if (!onItsWay) {
-    const owesReply = unhandled.length > 0 || conversation.waitingSince !== null;
-    return { unanswered: unhandled, owesReply };
-  }
+  if (!onItsWay) return { unanswered: unhandled, owesReply: unhandled.length > 0 || isWaiting };
 
   const unseen = await firstUnseenArrival(server, conversation, onItsWay);
   const firstOpen = unseen?.arrival ?? Infinity;
   const unanswered = unhandled.filter(({ arrival }) => arrival !== null && arrival >= firstOpen);
-  return { unanswered, owesReply: unanswered.length > 0 };
+  return { unanswered, owesReply: unanswered.length > 0 || (isWaiting && unseen !== null) };
 }
 
 /** The customer's messages that nobody has dealt with, in order of arrival. */

@@ -65,6 +65,13 @@ it('answers a question that the colleague had not seen when they wrote', async (
   expect(await chat.handBack()).toEqual([expect.stringContaining('14 Falcon Street')]);
 });
 
+it('speaks when the colleague’s reply was written before the request for a person', async () => {
+  const chat = await aChatWithSara(['a person please']);
+  await chat.saraRepliesHavingSeen((await chat.read()).arrivals - 1);
+
+  expect(await chat.handBack()).toEqual([expect.stringContaining('How can I help?')]);
+});
+
 it('speaks to a customer whom nobody has answered', async () => {
   const chat = await aChatWithSara(['a person please']);
 

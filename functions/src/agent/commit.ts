@@ -99,8 +99,7 @@ export function commitResponse(
     const named = newName ? { customerName: newName } : {};
     const conversation = { ...current, ...named };
     const chat = chatKeyOf(conversation);
-    const choice = marketing && { choice: marketing, at: conversation.lastCustomerMessageAt };
-    const consent = choice && (await marketingFields(server, transaction, chat, choice));
+    const consent = marketing && (await marketingFields(server, transaction, chat, marketing));
 
     if (outcome) {
       const id = server.db.collection(paths.outcomes(conversation.tenantId)).doc().id;

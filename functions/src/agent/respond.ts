@@ -1,4 +1,5 @@
 // The dialogue, with no database in it: understand the messages, decide, say it.
+import type { MarketingChoice } from '../conversations/consent';
 import { askNext, diaryDateFor } from './decide/askNext';
 import type { Decision, Situation } from './decide/decision';
 import { expectationOf } from './decide/jobs';
@@ -18,11 +19,15 @@ export interface Helpers {
   freeSlotsFrom: (date: string) => Promise<Date[]>;
 }
 
-export interface Response extends Pick<
-  Decision,
-  'dialogue' | 'outcome' | 'marketing' | 'handover'
-> {
+export interface Response extends Pick<Decision, 'dialogue' | 'outcome' | 'handover'> {
   reply: Reply;
+  marketing: MarketingChoice | null;
+}
+
+/** Any of a turn's messages may have made the choice, so it is dated in favour of opting out. */
+function dated(choice: MarketingChoice['choice'], { messages }: Heard): MarketingChoice | null {
+  const message = choice === 'opted_in' ? messages[0] : messages.at(-1);
+  return message ? { choice, at: message.sentAt } : null;
 }
 
 export async function respond(
@@ -57,6 +62,7 @@ export async function respond(
 
   return {
     ...decision,
+    marketing: decision.marketing && dated(decision.marketing, heard),
     reply: say(decision, answer, situation, voice),
     dialogue: {
       ...decision.dialogue,

@@ -156,6 +156,7 @@ describe('outcomes', () => {
     await customer.arrives('yes');
     const optOut = { marketing: 'opted_out', marketingChangedAt: test.clock.now() };
     await test.company.changeCustomer(customer.chat, optOut);
+    await customer.arrives('thanks');
 
     await customer.turn();
 

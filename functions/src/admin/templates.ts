@@ -1,5 +1,8 @@
 // Keeps the company's copy of its WhatsApp templates, which the app and reactivation read.
+import type { Query } from 'firebase-admin/firestore';
+
 import { DONE, type ChangeResult } from '../../../domain/admin/results';
+import { parseDocument } from '../../../domain/fields';
 import { paths } from '../../../domain/paths';
 import { templateSchema, type Template } from '../../../domain/template';
 import { keyedHash } from '../hashing';
@@ -15,73 +18,70 @@ const MAX_TEMPLATES = 6000;
 interface Holding {
   locationId: string;
   templates: ListedTemplate[];
-  isFresh: boolean;
 }
 
-export function readTemplates({ db }: Server, tenantId: string): Promise<Template[]> {
-  return readAll(
-    templateSchema,
-    db.collection(paths.templates(tenantId)).orderBy('name').limit(MAX_TEMPLATES),
-  );
+function templatesOf({ db }: Server, tenantId: string): Query {
+  return db.collection(paths.templates(tenantId)).orderBy('name').limit(MAX_TEMPLATES);
 }
 
-export async function syncTemplates(server: Server, tenantId: string): Promise<ChangeResult> {
-  const [numbers, stored] = await Promise.all([
-    readNumbersOf(server, tenantId),
-    readTemplates(server, tenantId),
-  ]);
-  const holdings = await Promise.all(numbers.map((number) => holdingOf(server, number, stored)));
-  await replaceTemplates(server, tenantId, stored, holdings);
-  return holdings.every(({ isFresh }) => isFresh) ? DONE : { status: 'templates_unread' };
-}
-
-/** For a location whose number has changed, or with null has gone. The others keep what they have. */
-export async function syncTemplatesAt(
-  server: Server,
-  { tenantId, locationId }: { tenantId: string; locationId: string },
-  number: WhatsAppNumber | null,
-): Promise<void> {
-  const stored = await readTemplates(server, tenantId);
-  const otherIds = new Set(stored.flatMap(({ locationIds }) => locationIds));
-  otherIds.delete(locationId);
-
-  const holdings = [...otherIds].map((id) => storedHoldingOf(id, stored));
-  if (number) holdings.push(await holdingOf(server, number, stored));
-  await replaceTemplates(server, tenantId, stored, holdings);
-}
-
-async function replaceTemplates(
-  server: Server,
-  tenantId: string,
-  stored: Template[],
-  holdings: Holding[],
-): Promise<void> {
-  const templates = merge(server, holdings);
-  const collection = server.db.collection(paths.templates(tenantId));
-  const batch = server.db.batch();
-  for (const { id } of stored) if (!templates.has(id)) batch.delete(collection.doc(id));
-  for (const [id, template] of templates) batch.set(collection.doc(id), template);
-  await batch.commit();
+export function readTemplates(server: Server, tenantId: string): Promise<Template[]> {
+  return readAll(templateSchema, templatesOf(server, tenantId));
 }
 
 /** A location whose account does not answer keeps the templates that it had. */
-async function holdingOf(
+export async function syncTemplates(server: Server, tenantId: string): Promise<ChangeResult> {
+  const numbers = await readNumbersOf(server, tenantId);
+  const answers = await Promise.all(numbers.map((number) => askForHolding(server, number)));
+  const holdings = answers.filter((holding) => holding !== null);
+  await saveHoldings(server, tenantId, holdings);
+  return holdings.length === numbers.length ? DONE : { status: 'templates_unread' };
+}
+
+export async function syncTemplatesOf(server: Server, number: WhatsAppNumber): Promise<void> {
+  const holding = await askForHolding(server, number);
+  if (holding) await saveHoldings(server, number.tenantId, [holding]);
+}
+
+export function dropTemplatesAt(
   server: Server,
-  number: WhatsAppNumber,
-  stored: Template[],
-): Promise<Holding> {
-  const { locationId } = number;
+  tenantId: string,
+  locationId: string,
+): Promise<void> {
+  return saveHoldings(server, tenantId, [{ locationId, templates: [] }]);
+}
+
+async function askForHolding(server: Server, number: WhatsAppNumber): Promise<Holding | null> {
   try {
-    return { locationId, templates: await server.whatsapp.listTemplates(number), isFresh: true };
+    return {
+      locationId: number.locationId,
+      templates: await server.whatsapp.listTemplates(number),
+    };
   } catch (error) {
     await noteFault(server, number, asWhatsAppError(error).fault);
-    return storedHoldingOf(locationId, stored);
+    return null;
   }
 }
 
-function storedHoldingOf(locationId: string, stored: Template[]): Holding {
-  const templates = stored.filter(({ locationIds }) => locationIds.includes(locationId));
-  return { locationId, templates, isFresh: false };
+/** Replaces what these locations hold. The others keep theirs. */
+function saveHoldings(server: Server, tenantId: string, changed: Holding[]): Promise<void> {
+  const collection = server.db.collection(paths.templates(tenantId));
+  const changedIds = changed.map(({ locationId }) => locationId);
+  return server.db.runTransaction(async (transaction) => {
+    const { docs } = await transaction.get(templatesOf(server, tenantId));
+    const stored = holdingsIn(docs.map((doc) => parseDocument(templateSchema, doc)));
+    const kept = stored.filter(({ locationId }) => !changedIds.includes(locationId));
+    const templates = merge(server, [...kept, ...changed]);
+
+    for (const { id, ref } of docs) if (!templates.has(id)) transaction.delete(ref);
+    for (const [id, template] of templates) transaction.set(collection.doc(id), template);
+  });
+}
+
+function holdingsIn(templates: Template[]): Holding[] {
+  return [...new Set(templates.flatMap(({ locationIds }) => locationIds))].map((locationId) => ({
+    locationId,
+    templates: templates.filter(({ locationIds }) => locationIds.includes(locationId)),
+  }));
 }
 
 /** Two accounts may use one name for different texts, so only identical templates are merged. */

@@ -7,7 +7,7 @@ import { serverPaths } from '../serverPaths';
 import { asWhatsAppError, failureOf, problemOf } from '../whatsapp/errors';
 import type { WhatsAppNumber } from '../whatsapp/numbers';
 import { requireLocation } from './locations';
-import { syncTemplatesAt } from './templates';
+import { dropTemplatesAt, syncTemplatesOf } from './templates';
 
 export async function connectWhatsApp(
   server: Server,
@@ -18,7 +18,7 @@ export async function connectWhatsApp(
   const number = { id, tenantId, locationId, ...access, problem: null };
   const refusal = (await tryToken(server, number)) ?? (await claim(server, number));
   if (refusal) return { status: refusal };
-  await syncTemplatesAt(server, { tenantId, locationId }, number);
+  await syncTemplatesOf(server, number);
   return DONE;
 }
 
@@ -34,7 +34,7 @@ export async function disconnectWhatsApp(
     transaction.delete(db.doc(serverPaths.whatsappNumber(phoneNumberId)));
     transaction.update(db.doc(paths.location(tenantId, locationId)), { phoneNumberId: null });
   });
-  await syncTemplatesAt(server, { tenantId, locationId }, null);
+  await dropTemplatesAt(server, tenantId, locationId);
   return DONE;
 }
 

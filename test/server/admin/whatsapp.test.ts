@@ -37,6 +37,17 @@ describe('connecting a number', () => {
     expect(await readNumber(server, company.location.phoneNumberId)).toBeNull();
   });
 
+  it('asks WhatsApp about no other location', async () => {
+    const { ask, server } = await anAdministrator();
+    const listTemplates = jest.spyOn(server.whatsapp, 'listTemplates');
+
+    await ask(connect());
+
+    expect(listTemplates).not.toHaveBeenCalledWith(
+      expect.objectContaining({ locationId: 'riyadh' }),
+    );
+  });
+
   it('stores nothing when WhatsApp refuses the token', async () => {
     const { ask, server } = await anAdministrator();
 

@@ -9,7 +9,8 @@ import { readTogether } from '../readTogether';
 import { runAll } from '../runAll';
 import type { Server } from '../server';
 import { serverPaths } from '../serverPaths';
-import { deliverOverWhatsApp } from './overWhatsApp';
+import { readNumberAt } from '../whatsapp/numbers';
+import { deliverOverWhatsApp, type Recipient } from './overWhatsApp';
 import { applyReceipt } from './receipts';
 
 /** What one sweep leaves, the next takes. */
@@ -32,19 +33,13 @@ export async function resumeDeliveries(server: Server): Promise<void> {
 }
 
 async function deliverOldest(server: Server, chat: ChatKey): Promise<'next' | 'wait'> {
-  const [pending, [stored, customer]] = await Promise.all([
+  const [pending, recipient] = await Promise.all([
     oldestPending(server, chat),
-    readTogether(server, [paths.conversation(chat), serverPaths.customer(chat)]),
+    readRecipient(server, chat),
   ]);
-  const conversation = conversationFrom(stored);
-  if (!pending || !conversation) return 'wait';
-  if (conversation.channel === 'whatsapp') {
-    return deliverOverWhatsApp(
-      server,
-      conversation,
-      parseDocument(customerSchema, customer),
-      pending,
-    );
+  if (!pending || !recipient) return 'wait';
+  if (recipient.conversation.channel === 'whatsapp') {
+    return deliverOverWhatsApp(server, recipient, pending);
   }
 
   // A web visitor's page fetches its replies, so there is nobody to hand this one to.
@@ -54,6 +49,18 @@ async function deliverOldest(server: Server, chat: ChatKey): Promise<'next' | 'w
     { status: 'sent', at: server.now() },
   );
   return 'next';
+}
+
+async function readRecipient(server: Server, chat: ChatKey): Promise<Recipient | null> {
+  const wanted = [paths.conversation(chat), serverPaths.customer(chat)] as const;
+  const [stored, customer] = await readTogether(server, wanted);
+  const conversation = conversationFrom(stored);
+  if (!conversation) return null;
+  return {
+    conversation,
+    customer: parseDocument(customerSchema, customer),
+    number: conversation.channel === 'whatsapp' ? await readNumberAt(server, conversation) : null,
+  };
 }
 
 function pendingIn(messages: Query): Query {

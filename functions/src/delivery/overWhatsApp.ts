@@ -16,7 +16,7 @@ import { runAll } from '../runAll';
 import type { Server } from '../server';
 import { updateIfUnchanged, type Version } from '../updateIfUnchanged';
 import { asWhatsAppError, deservesRetry, WhatsAppError } from '../whatsapp/errors';
-import { clearProblem, readNumberAt, type WhatsAppNumber } from '../whatsapp/numbers';
+import { clearProblem, type WhatsAppNumber } from '../whatsapp/numbers';
 import { payloadOf } from '../whatsapp/payload';
 import { markRead } from '../whatsapp/readReceipts';
 import { trackingOf, type Attempt } from '../whatsapp/tracking';
@@ -27,9 +27,14 @@ import { failAttempt } from './refusals';
 /** An upload and a send take two timeouts at most, so a claim this old has lost its worker. */
 const CLAIM_TIMEOUTS = 6;
 
-interface Sending {
+export interface Recipient {
   conversation: Conversation;
   customer: Customer;
+  /** The business number to write from, while the chat's location has one. */
+  number: WhatsAppNumber | null;
+}
+
+interface Sending extends Recipient {
   number: WhatsAppNumber;
   photo: MediaFile | null;
   reply: Reply;
@@ -39,8 +44,7 @@ interface Sending {
 /** `wait` means that this reply is not settled yet, and those behind it must stay behind it. */
 export async function deliverOverWhatsApp(
   server: Server,
-  conversation: Conversation,
-  customer: Customer,
+  { conversation, customer, number }: Recipient,
   pending: QueryDocumentSnapshot,
 ): Promise<'next' | 'wait'> {
   const reply = parseDocument(replySchema, pending);
@@ -57,12 +61,9 @@ export async function deliverOverWhatsApp(
   if (retryAt && retryAt > now) return 'wait';
   if (missesReplyWindow(reply, conversation, now)) return fail('window_closed');
 
-  const [number, photo] = await Promise.all([
-    readNumberAt(server, conversation),
-    reply.imageUrl ? readFile(server, tried) : null,
-  ]);
   if (!number) return fail('channel_down');
   if (!customer.phone && !customer.whatsappUserId) return fail('unreachable');
+  const photo = reply.imageUrl ? await readFile(server, tried) : null;
   if (reply.imageUrl && !photo) return fail('media_refused');
   if (await isRefusedTemplate(server, tried.tenantId, customer, reply)) return fail('opted_out');
 

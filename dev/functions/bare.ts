@@ -1,4 +1,4 @@
-// The benchmark's baseline: a message's hops, with one write or one send in each and nothing else.
+// The benchmark's baseline: a message's hops, with one write for each message, its send, and nothing else.
 import { getFirestore } from 'firebase-admin/firestore';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
@@ -44,7 +44,7 @@ export const bareFunctions = {
 
   bareTrigger: onDocumentCreated(`${bareThreadOf('{phone}')}/{id}`, async ({ data }) => {
     const message = data?.data() as BareMessage;
-    if (message.next === 'answer') await store({ ...message, next: 'send' });
-    if (message.next === 'send') await send(message);
+    if (message.next === 'answer') await store({ ...message, next: 'nothing' });
+    if (message.next !== 'nothing') await send(message);
   }),
 };

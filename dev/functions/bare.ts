@@ -1,4 +1,4 @@
-// The benchmark's baseline: a message's hops, with one write for each message, its send, and nothing else.
+// The benchmark's baseline: the same hops, with a write for each message and a send for each reply.
 import { getFirestore } from 'firebase-admin/firestore';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';

@@ -22,13 +22,19 @@ import { TemplatesSheet } from './TemplatesSheet';
 
 type SheetName = 'menu' | 'savedReplies' | 'templates' | 'note' | 'cameraDenied';
 
-export function Composer({ conversation }: { conversation: Conversation }): ReactElement {
+interface Props {
+  conversation: Conversation;
+  /** How many of the customer's messages the thread has shown. */
+  seenArrivals: number;
+}
+
+export function Composer({ conversation, seenArrivals }: Props): ReactElement {
   const { t } = useTranslation();
   const { userId } = useSession();
   const { openSystemSettings } = useServices();
   const now = useNow();
   const [sheet, setSheet] = useState<SheetName | null>(null);
-  const pickPhoto = usePhotoPick(conversation, () => setSheet('cameraDenied'));
+  const pickPhoto = usePhotoPick(conversation, seenArrivals, () => setSheet('cameraDenied'));
 
   const isWindowOpen = isReplyWindowOpen(conversation, now);
   const isMineToAnswer = mayReachOut(conversation, userId);
@@ -70,6 +76,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
       )}
       <ReplyInput
         conversation={conversation}
+        seenArrivals={seenArrivals}
         whyLocked={whyLocked()}
         onMenu={() => setSheet('menu')}
       />

@@ -38,7 +38,7 @@ function NoteForm({ conversation, onClose }: Props): ReactElement {
   const body = useDraftField(conversation.id, 'note');
   const editor = useDraftEditor(conversation.id);
   const lengthProblem = useLengthProblem(body);
-  const queue = useQueue(conversation.id, conversation.arrivals);
+  const queue = useQueue(conversation.id);
   const language = detectLanguage(body) ?? appLanguage;
 
   async function save(): Promise<void> {

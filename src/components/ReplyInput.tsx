@@ -20,12 +20,13 @@ import { Tappable } from './Tappable';
 
 interface Props {
   conversation: Conversation;
+  seenArrivals: number;
   /** Shown in the empty pill when no reply can be typed. A draft stays, and waits. */
   whyLocked: string | null;
   onMenu: () => void;
 }
 
-export function ReplyInput({ conversation, whyLocked, onMenu }: Props): ReactElement {
+export function ReplyInput({ conversation, seenArrivals, whyLocked, onMenu }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const appLanguage = useLanguage();
@@ -33,7 +34,7 @@ export function ReplyInput({ conversation, whyLocked, onMenu }: Props): ReactEle
   const language = useReplyLanguage(conversation);
   const editor = useDraftEditor(conversation.id);
   const lengthProblem = useLengthProblem(text);
-  const queue = useQueue(conversation.id, conversation.arrivals);
+  const queue = useQueue(conversation.id, seenArrivals);
   const outreach = useOutreach(conversation.id);
   const isLocked = whyLocked !== null;
   const shownLanguage = isLocked && !text ? appLanguage : language;

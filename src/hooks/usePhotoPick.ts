@@ -17,17 +17,23 @@ import { useSession } from './useSession';
 
 /** The chat that the picker was last opened for. */
 const RECIPIENT_KEY = 'photoRecipient';
-const recipientSchema = z.object({ conversationId: idSchema, language: languageSchema });
+const recipientSchema = z.object({
+  conversationId: idSchema,
+  language: languageSchema,
+  seenArrivals: z.int().default(0),
+});
 
 export function usePhotoPick(
   conversation: Conversation,
+  seenArrivals: number,
   onDenied: () => void,
 ): (source: PhotoSource) => Promise<void> {
   const { t } = useTranslation();
   const { photos } = useServices();
   const { cache } = useSession();
   const navigation = useNavigation<Navigation>();
-  const recipient = { conversationId: conversation.id, language: useReplyLanguage(conversation) };
+  const language = useReplyLanguage(conversation);
+  const recipient = { conversationId: conversation.id, language, seenArrivals };
 
   return async (source) => {
     try {

@@ -13,7 +13,7 @@ import { useSession } from './useSession';
 /** Resolves to whether it is saved on the phone. Only then may the caller let go of it. */
 type Queue = (content: Content, language: Language) => Promise<boolean>;
 
-export function useQueue(conversationId: string, seenArrivals: number | null): Queue {
+export function useQueue(conversationId: string, seenArrivals: number | null = null): Queue {
   const { t } = useTranslation();
   const { backend } = useSession();
   const { outbox } = useOutbox();

@@ -13,7 +13,7 @@ export type Routes = {
   RecordOutcome: { conversationId: string; type: OutcomeDetails['type'] };
   /** `path` is a media path. */
   PhotoViewer: { path: string };
-  CropPhoto: { conversationId: string; language: Language; picture: Picture };
+  CropPhoto: { conversationId: string; language: Language; seenArrivals: number; picture: Picture };
   Settings: undefined;
   Breather: undefined;
 };

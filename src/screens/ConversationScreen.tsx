@@ -21,6 +21,7 @@ import { useThread, type Thread } from '../hooks/useThread';
 import { useMarkRead } from '../hooks/useUnread';
 import { useVoiceStore } from '../hooks/useVoiceStore';
 import type { ScreenProps } from '../navigation/routes';
+import { lastArrivalIn } from '../views/threadRows';
 import { ThreadView } from '../views/ThreadView';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
@@ -84,7 +85,7 @@ function OpenConversation({
           busy={isTakingOver}
           onTakeOver={() => void takeOver()}
         />
-        <Composer conversation={conversation} />
+        <Composer conversation={conversation} seenArrivals={lastArrivalIn(thread.rows ?? [])} />
       </KeyboardAvoidingView>
     </Screen>
   );

@@ -9,7 +9,6 @@ import { CropArea } from '../components/CropArea';
 import { Pill } from '../components/Pill';
 import { Screen } from '../components/Screen';
 import { TopBar } from '../components/TopBar';
-import { useConversation } from '../hooks/useConversation';
 import { useQueue } from '../hooks/useQueue';
 import type { ScreenProps } from '../navigation/routes';
 import { cropToShape, WHOLE_PICTURE } from '../photos/crop';
@@ -20,11 +19,10 @@ import { showToast } from '../stores/toastStore';
 import { space } from '../theme/metrics';
 
 export function CropPhotoScreen({ route, navigation }: ScreenProps<'CropPhoto'>): ReactElement {
-  const { conversationId, language, picture } = route.params;
+  const { conversationId, language, seenArrivals, picture } = route.params;
   const { t } = useTranslation();
   const { photos } = useServices();
-  const conversation = useConversation(conversationId).data;
-  const queue = useQueue(conversationId, conversation?.arrivals ?? null);
+  const queue = useQueue(conversationId, seenArrivals);
   const [crop, setCrop] = useState(WHOLE_PICTURE);
   const [shapeName, setShapeName] = useState<string | null>('whole');
 

@@ -26,7 +26,7 @@ const entrySchema = z.object({
   /** Decides the order, which the phone's clock cannot be trusted with. */
   position: z.int(),
   queuedAt: instantSchema,
-  /** How many of the customer's messages had reached this phone. A reply answers no later one. */
+  /** How many of the customer's messages the thread had shown. A reply answers no later one. */
   seenArrivals: orNull(z.int()),
   /** Set once a photo is uploaded. */
   imageUrl: orNull(z.string()),

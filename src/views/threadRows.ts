@@ -53,6 +53,11 @@ export function pictureIn({
   return state === 'ready' && (kind === 'image' || kind === 'sticker') ? kind : null;
 }
 
+/** How far into the customer's messages these rows go. A saved thread can lag behind its chat. */
+export function lastArrivalIn(rows: Row[]): number {
+  return Math.max(0, ...rows.map((row) => (row.kind === 'customer' && row.message.arrival) || 0));
+}
+
 /** The first of each id wins. */
 function byId(messages: Message[]): Map<string, Message> {
   return new Map([...messages].reverse().map((message) => [message.id, message]));

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { anOpenChat, replyInput, sendReply } from '../support/app/composer';
 import { tap, typeInto } from '../support/app/gestures';
@@ -46,6 +46,22 @@ it('leaves a customer waiting whose question came while the reply was queued off
     waitingSince: expect.any(Date),
     preview: { text: 'Do you have it in white?' },
   });
+});
+
+it('leaves a customer waiting whose question the saved thread does not show', async () => {
+  const { company, chat, phone, customerWrites, expectReplies } = await anOpenChat();
+  await tap('Back');
+  await waitFor(() => expect(screen.queryByTestId('thread', { hidden: true })).toBeNull());
+  await customerWrites('Do you have it in white?');
+  await screen.findByText(/Do you have it in white/);
+  await phone.goOffline();
+  await openChat();
+  await sendReply('On my way');
+
+  await phone.goOnline();
+
+  await expectReplies({ deliveryState: 'delivered' });
+  expect(await company.readChat(chat)).toMatchObject({ waitingSince: expect.any(Date) });
 });
 
 it('ends the wait for a question that was on the screen when the reply was written', async () => {

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 
 import { paths } from '../../../domain/paths';
 import type { Company } from '../../support/company';
-import { aWebVisitor, aWhatsAppCustomer, type World } from './customers';
 import { diceFor } from '../dice';
+import { aWebVisitor, aWhatsAppCustomer, type World } from './customers';
 import { act, type Phone } from './phone';
 
 const WEB_CHAT_RATE = 0.15;
@@ -30,7 +30,7 @@ export async function playChat(world: World, dealer: Dealer, number: number) {
   const customer = dice.chance(WEB_CHAT_RATE)
     ? aWebVisitor(world, location)
     : aWhatsAppCustomer(world, dice, location, `+${971_500_000_000 + number}`);
-  const replies: { id: string; body: string }[] = [];
+  const replies: { id: string; body: string; seenArrivals: number }[] = [];
   const think = () => stage.pause(dice.between(0, 400));
   const askSomething = () => customer.writes(`Question ${customer.wrote.length} of ${name}`);
 
@@ -68,8 +68,10 @@ export async function playChat(world: World, dealer: Dealer, number: number) {
       const lastsMs = dice.between(100, 1500);
       stage.meanwhile(holder.suffer({ link, lastsMs, endsInRestart: dice.chance(0.5) }));
     }
+    const chat = paths.conversation({ tenantId: dealer.tenantId, conversationId });
+    const seenArrivals = (await stage.db.doc(chat).get()).get('arrivals');
     for (let burst = dice.between(1, 3); burst > 0; burst--) {
-      const typed = { id: randomUUID(), body: `Reply ${replies.length} to ${name}` };
+      const typed = { id: randomUUID(), body: `Reply ${replies.length} to ${name}`, seenArrivals };
       await holder.queue({ ...typed, conversationId });
       replies.push(typed);
     }

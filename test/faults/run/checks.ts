@@ -62,8 +62,12 @@ function agentKeptOut({ thread }: Chat) {
 
 function answeredOrWaitingForTheTeam(chat: Chat) {
   const last = writtenBy(chat, 'customer').at(-1);
+  const wasWrittenAfterIt = ({ id, sentAt }) => {
+    const typed = chat.replies.find((reply) => reply.id === id);
+    return typed ? typed.seenArrivals >= last.arrival : sentAt >= last.receivedAt;
+  };
   const isAnswered = writtenBy(chat, 'agent', 'staff').some(
-    (reply) => isAccepted(reply) && !reply.isNotice && reply.sentAt >= last.receivedAt,
+    (reply) => isAccepted(reply) && !reply.isNotice && wasWrittenAfterIt(reply),
   );
   const { state, waitingSince } = chat.conversation;
   const isBeforeTheTeam = state !== 'agent' && waitingSince !== null;

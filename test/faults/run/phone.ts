@@ -90,8 +90,12 @@ export async function aPhone(stage: Stage, user: User) {
     entries,
     isSending,
     drain: async (conversationId: string) => (await app).drain(conversationId),
-    queue: async (reply: { id: string; conversationId: string; body: string }) =>
-      (await app).outbox().queue({ ...reply, kind: 'reply', language: 'en' }),
+    queue: async (reply: {
+      id: string;
+      conversationId: string;
+      body: string;
+      seenArrivals: number;
+    }) => (await app).outbox().queue({ ...reply, kind: 'reply', language: 'en' }),
 
     /** One at a time: a phone that is in trouble already is spared. */
     async suffer(mishap: Mishap) {

@@ -124,7 +124,7 @@ service cloud.firestore {
           allow create: if isMember() && holdsChat() && isId(messageId) && isOwnReply(request.resource.data);
         }
 
-        // How many of the customer's messages had reached the phone when a reply was written.
+        // How many of the customer's messages the thread showed when a reply was written.
         match /seenAtReply/{messageId} {
           function isOwnCount(seen) {
             return hasExactly(seen, ['staffId', 'arrivals'])

@@ -89,7 +89,7 @@ export const conversationSchema = z.object({
   reachedOutBy: orNull(idSchema),
   /** The sweep has found this wait past the reply target, and has reminded the holder. */
   overdue: z.boolean().default(false),
-  /** It produced a lead that reactivation has not looked at yet. */
+  /** It produced a lead that reactivation has still to deal with. */
   awaitsReactivation: z.boolean().default(false),
   /** How often that lead's template could not go out, and when it gets its next chance. */
   failedReactivations: z.int().default(0),

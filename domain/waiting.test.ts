@@ -67,6 +67,12 @@ describe('a reply', () => {
     expect(sent({ ...waiting, arrivals: 2 }, aReply(), next).waitingSince).toEqual(next.sentAt);
   });
 
+  it('shows in the inbox when it was written before the thread had loaded', () => {
+    const answeredLongAgo = aMessage({ arrival: 1, sentAt: ASKED_AT });
+
+    expect(sent(aConversation(), aReply(), answeredLongAgo).preview.messageId).toBe('reply');
+  });
+
   it('resumes the wait when it fails after being accepted', () => {
     expect(failed(sent(waiting, aReply()), aReply()).waitingSince).toEqual(ASKED_AT);
   });

@@ -63,12 +63,14 @@ export function afterReplySent(
   // After a notice the inbox still shows what the customer asked.
   if (reply.isNotice) return { fields: reactivationAfterAcceptance(reply) };
 
-  // A reply that is accepted after later messages have been answered changes nothing.
   const { waitingSince } = conversation;
-  if (unseen && (waitingSince === null || waitingSince > unseen.sentAt)) return NO_CHANGE;
+  const leavesWaiting = unseen !== null && waitingSince !== null;
+  const isLastWord = !leavesWaiting && reply.sentAt >= conversation.lastMessageAt;
+  const shown = isLastWord ? { preview: previewOf(reply), lastMessageAt: reply.sentAt } : {};
 
-  const isLatest = !unseen && reply.sentAt >= conversation.lastMessageAt;
-  const shown = isLatest ? { preview: previewOf(reply), lastMessageAt: reply.sentAt } : {};
+  // What its author had not seen has been dealt with since, so it has no part in any wait.
+  if (unseen && (waitingSince === null || waitingSince > unseen.sentAt)) return { fields: shown };
+
   const answeredArrivals = unseen?.arrival ? unseen.arrival - 1 : conversation.arrivals;
   return {
     fields: {

@@ -25,7 +25,7 @@ export async function firstUnseenArrival(
   return docs[0] ? parseDocument(messageSchema, docs[0]) : null;
 }
 
-/** Null for a reply that did not come through a phone's outbox. */
+/** Null for a reply that came without a count, as the server's own do. */
 async function readSeenArrivals(
   server: Server,
   chat: ChatKey,

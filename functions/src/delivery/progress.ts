@@ -31,7 +31,7 @@ export type Receipt = { at: Date; attempt?: number; wamid?: string } & (
 
 type Progress = Pick<Reply, 'deliveryState' | 'failure' | 'readAt'>;
 
-/** "May have been sent" is a guess, so any word from the channel outranks it. */
+/** "May have been sent" is a guess, so the channel's word on the same try outranks it. */
 const STAGES = ['pending', 'maybe_sent', 'sent', 'failed', 'delivered', 'read'];
 
 function stageOf({ deliveryState, failure, readAt }: Progress): number {

@@ -14,7 +14,7 @@ import { bareFunctions } from './bare';
 process.env.METADATA_SERVER_DETECTION = 'none';
 
 // The benchmark finds each worker's memory in `ps` by this name.
-process.title = `miftah-worker ${process.env.FUNCTION_TARGET}`;
+process.title = `miftah-worker ${process.env.FUNCTION_TARGET ?? 'discovery'}`;
 
 initializeApp();
 const server = { ...createServer(DEV_SETTINGS), push: createPushStandIn(getFirestore()) };

@@ -3,25 +3,23 @@ import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
 
 import { addMs, SECOND_MS } from '../../../domain/durations';
 import { parseDocument } from '../../../domain/fields';
-import { messageSchema } from '../../../domain/message';
 import { outcomeSchema } from '../../../domain/outcome';
+import { messageAsCreated } from '../../support/asCreated';
+import { diceFor } from '../dice';
 import { postJson } from '../hosting';
 import { atLeastOnce } from './atLeastOnce';
-import { diceFor } from '../dice';
 import type { Stage } from './stage';
 import type { Workers } from './workers';
 
 const RECENT_MS = 8 * SECOND_MS;
 
-/** A trigger carries the document as it was created, and a reply is created as `pending`. */
 function eventOf(snapshot: DocumentSnapshot) {
   const [, tenantId, collection, conversationId] = snapshot.ref.path.split('/');
   if (collection === 'outcomes') {
     const document = parseDocument(outcomeSchema, snapshot);
     return { names: ['countOutcome'], params: { tenantId }, document };
   }
-  const document = parseDocument(messageSchema, snapshot);
-  if (['agent', 'staff'].includes(document.author)) document.deliveryState = 'pending';
+  const document = messageAsCreated(snapshot);
   const names = ['routeMessage', 'followMessage'];
   return { names, params: { tenantId, conversationId }, document };
 }

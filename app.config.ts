@@ -23,7 +23,7 @@ export function appConfig(assets: string): ExpoConfig {
   return {
     name: 'Miftah',
     slug: 'miftah',
-    version: '1.0.0',
+    version: '1.0.1',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',

@@ -217,7 +217,9 @@ describe('consent', () => {
     ['no thanks', 'opted_out'],
     ['where are you?', null],
   ])('takes "%s" after a lead as %s', async (answer, marketing) => {
-    expect((await play([A_LEAD, 'yes', answer], { needsConsent: true })).marketing).toBe(marketing);
+    const response = await play([A_LEAD, 'yes', answer], { needsConsent: true });
+
+    expect(response.marketing?.choice ?? null).toBe(marketing);
   });
 
   it('is not asked for by a company that sends no follow-ups', async () => {
@@ -225,7 +227,7 @@ describe('consent', () => {
   });
 
   it('ends at once on STOP', async () => {
-    expect((await play(['STOP'])).marketing).toBe('opted_out');
+    expect((await play(['STOP'])).marketing.choice).toBe('opted_out');
   });
 
   it('is checked with the customer when the wish to stop is less plain', async () => {
